@@ -1,0 +1,14 @@
+import type { FileService } from './FileService';
+import type { LifecycleService } from './LifecycleService';
+import type { NetworkService } from './NetworkService';
+import type { SecureStorageService } from './SecureStorageService';
+import type { StorageService } from './StorageService';
+
+/** Everything the app needs from the device. The entry point supplies the implementations. */
+export interface AppServices {
+  files: FileService;
+  lifecycle: LifecycleService;
+  network: NetworkService;
+  secureStorage: SecureStorageService;
+  storage: StorageService;
+}

@@ -1,0 +1,20 @@
+import type { Unsubscribe } from '../lib/emitter';
+
+export interface SocketHandlers {
+  onOpen(): void;
+  onMessage(text: string): void;
+  /** Called once, after a failed connection attempt too. */
+  onClose(): void;
+}
+
+export interface TextSocket {
+  send(text: string): void;
+  close(): void;
+}
+
+export interface NetworkService {
+  /** Whether the device has a network. It says nothing about a particular server. */
+  isConnected(): boolean;
+  onChange(listener: (isConnected: boolean) => void): Unsubscribe;
+  openSocket(url: string, handlers: SocketHandlers): TextSocket;
+}
