@@ -1,0 +1,54 @@
+package store
+
+import (
+	"path/filepath"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+)
+
+func openTestSQLite(t *testing.T, dataDir string) *Store {
+	t.Helper()
+	database, err := Open(t.Context(), Options{DataDir: dataDir})
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, database.Close()) })
+	return database
+}
+
+func TestSQLiteCommitsAreDurable(t *testing.T) {
+	database := openTestSQLite(t, t.TempDir())
+
+	var settings string
+	require.NoError(t, database.Write(t.Context(), func(q *Queries) error {
+		return q.db.Raw("SELECT journal_mode || ' ' || synchronous FROM pragma_journal_mode, pragma_synchronous").
+			Row().Scan(&settings)
+	}))
+
+	assert.Equal(t, "wal 2", settings, "2 is synchronous=FULL")
+}
+
+func TestSQLiteReadHandleRefusesWrites(t *testing.T) {
+	database := openTestSQLite(t, t.TempDir())
+
+	assert.ErrorContains(t, database.Read(t.Context()).SetUserDisabled("ada", true), "readonly")
+}
+
+func TestSQLiteOpensADataDirWithURLCharacters(t *testing.T) {
+	dataDir := filepath.Join(t.TempDir(), "100% data?#")
+
+	openTestSQLite(t, dataDir)
+
+	assert.FileExists(t, filepath.Join(dataDir, SQLiteFileName))
+}
+
+func TestOpenRefusesANewerSchema(t *testing.T) {
+	dataDir := t.TempDir()
+	require.NoError(t, openTestSQLite(t, dataDir).Write(t.Context(), func(q *Queries) error {
+		return q.db.Exec("INSERT INTO goose_db_version (version_id, is_applied) VALUES (9999, TRUE)").Error
+	}))
+
+	_, err := Open(t.Context(), Options{DataDir: dataDir})
+
+	assert.ErrorIs(t, err, ErrSchemaTooNew)
+}
