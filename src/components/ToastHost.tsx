@@ -1,0 +1,54 @@
+import { useCallback, useRef, type PropsWithChildren } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ToastContainer from 'react-native-toast-notifications';
+
+import { ShowToastContext } from '../hooks/useShowToast';
+import { TONE_COLORS, type Tone } from '../theme';
+import { AppIcon } from './AppIcon';
+import { AppText } from './AppText';
+import { TONE_ICONS } from './NoticeBanner';
+
+const TOAST_DURATION_MS = 4000;
+
+function ToastContent({ message, tone }: { message: string; tone: Tone }) {
+  return (
+    <View
+      accessible
+      role="alert"
+      className="mx-screen-gutter mt-2 max-w-sheet flex-row items-center gap-3 rounded-card border border-input-border bg-surface px-4 py-3.5"
+    >
+      <AppIcon name={TONE_ICONS[tone]} size={22} color={TONE_COLORS[tone].foreground} />
+      <AppText weight="semibold" className="shrink">
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+export function ToastHost({ children }: PropsWithChildren) {
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const containerRef = useRef<ToastContainer>(null);
+
+  const showToast = useCallback((message: string, tone: Tone = 'success') => {
+    AccessibilityInfo.announceForAccessibility(message);
+    containerRef.current?.show(message, {
+      renderToast: () => <ToastContent message={message} tone={tone} />,
+    });
+  }, []);
+
+  return (
+    <ShowToastContext value={showToast}>
+      {children}
+      <ToastContainer
+        ref={containerRef}
+        placement="top"
+        offsetTop={insets.top}
+        duration={TOAST_DURATION_MS}
+        animationDuration={isMotionReduced ? 1 : 200}
+      />
+    </ShowToastContext>
+  );
+}

@@ -1,0 +1,127 @@
+import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ThemeVariables, tokens, useAppTheme, type Tone } from '../../theme';
+import type { IconName } from '../AppIcon';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { IconTile } from '../IconTile';
+import { SheetStack, useSheetPresentation } from './SheetStack';
+
+const ANIMATION_DURATION_MS = 200;
+/** Added to the closing animation, so that the native modal is dismissed before the next. */
+const DISMISSAL_MARGIN_MS = 80;
+
+export interface ModalSheetProps extends PropsWithChildren {
+  isVisible: boolean;
+  /** The user asked to close: close button, backdrop or Android's back button. */
+  onClose: () => void;
+  /** The sheet has left the screen. Open a system picker or a browser from here. */
+  onClosed?: () => void;
+  title: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** False when the content scrolls by itself, such as a list. The sheet then has full height. */
+  isScrollable?: boolean;
+  /** Actions that stay visible below the scrolling content. */
+  footer?: ReactNode;
+}
+
+/**
+ * The only modal of the app. Its children unmount while the app is locked or another sheet
+ * replaces it, so state that must survive belongs in the component that renders the sheet.
+ */
+export function ModalSheet({ isVisible, onClosed, ...panelProps }: ModalSheetProps) {
+  const { colors } = useAppTheme();
+  const { isMounted, isOnTop, release } = useSheetPresentation(isVisible);
+  const durationMs = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
+
+  const finishClosing = useEffectEvent(() => {
+    release();
+    if (!isVisible) onClosed?.();
+  });
+
+  // A timer, because onModalHide never fires for a modal that closes before it has opened.
+  useEffect(() => {
+    if (!isMounted || isOnTop) return;
+    const timer = setTimeout(() => finishClosing(), durationMs + DISMISSAL_MARGIN_MS);
+    return () => clearTimeout(timer);
+  }, [isMounted, isOnTop, durationMs]);
+
+  if (!isMounted) return null;
+  return (
+    <Modal
+      isVisible={isOnTop}
+      aria-label={panelProps.title}
+      onBackdropPress={panelProps.onClose}
+      onBackButtonPress={panelProps.onClose}
+      backdropColor={colors.scrim}
+      backdropOpacity={0.55}
+      animationInTiming={durationMs}
+      animationOutTiming={durationMs}
+      backdropTransitionInTiming={durationMs}
+      backdropTransitionOutTiming={durationMs}
+      statusBarTranslucent
+      useNativeDriver
+      style={{ margin: 0 }}
+    >
+      <SheetStack>
+        <SheetPanel {...panelProps} />
+      </SheetStack>
+    </Modal>
+  );
+}
+
+function SheetPanel({
+  title,
+  icon,
+  tone,
+  isScrollable = true,
+  footer,
+  onClose,
+  children,
+}: Omit<ModalSheetProps, 'isVisible'>) {
+  const insets = useSafeAreaInsets();
+  const content = (
+    <View className={`gap-card-gap px-screen-gutter ${isScrollable ? '' : 'flex-1'}`}>
+      {icon && <IconTile icon={icon} tone={tone} size="sheet" />}
+      <AppText role="heading" variant="heading" className="px-8 text-center">
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      pointerEvents="box-none"
+      style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + 24 }}
+    >
+      <ThemeVariables
+        onAccessibilityEscape={onClose}
+        className={`w-full max-w-sheet shrink self-center rounded-t-sheet bg-surface pt-6 ${isScrollable ? '' : 'grow'}`}
+        style={{ paddingBottom: insets.bottom + tokens.spacing.cardPadding }}
+      >
+        {isScrollable ? (
+          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+            {content}
+          </ScrollView>
+        ) : (
+          content
+        )}
+        {footer && <View className="gap-card-gap px-screen-gutter pt-4">{footer}</View>}
+        <IconButton
+          icon="close"
+          label="Close"
+          color="textMuted"
+          onPress={onClose}
+          className="absolute right-2 top-3"
+        />
+      </ThemeVariables>
+    </KeyboardAvoidingView>
+  );
+}
