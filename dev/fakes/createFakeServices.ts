@@ -1,5 +1,6 @@
 import type { AppServices } from '../../src/services/AppServices';
 import { createFakeFiles } from './createFakeFiles';
+import { createFakeHaptics } from './createFakeHaptics';
 import { createFakeLifecycle } from './createFakeLifecycle';
 import { createFakeNetwork } from './createFakeNetwork';
 import { createFakeSecureStorage, createFakeStorage, type RowStore } from './createFakeStorage';
@@ -13,6 +14,7 @@ export interface FakeServicesOptions {
 export function createFakeServices({ openRowStore = () => new Map() }: FakeServicesOptions = {}) {
   return {
     files: createFakeFiles(openRowStore('files')),
+    haptics: createFakeHaptics(),
     lifecycle: createFakeLifecycle(),
     network: createFakeNetwork(),
     secureStorage: createFakeSecureStorage(openRowStore('secure')),

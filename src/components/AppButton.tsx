@@ -56,11 +56,7 @@ export function AppButton({
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isBusy && <AppIcon name={icon} size={isCompact ? 16 : 20} color={color} />}
-      <AppText
-        variant={isCompact ? 'label' : 'cardTitle'}
-        color={color}
-        className="shrink text-center"
-      >
+      <AppText variant={isCompact ? 'label' : 'cardTitle'} color={color} className="shrink text-center">
         {label}
       </AppText>
     </Pressable>

@@ -23,7 +23,5 @@ interface AppIconProps {
 /** A decorative icon. The enclosing control carries the accessibility label. */
 export function AppIcon({ name, size = 20, color = 'text' }: AppIconProps) {
   const { colors } = useAppTheme();
-  return (
-    <Ionicons aria-hidden testID={`icon-${name}`} name={name} size={size} color={colors[color]} />
-  );
+  return <Ionicons aria-hidden testID={`icon-${name}`} name={name} size={size} color={colors[color]} />;
 }

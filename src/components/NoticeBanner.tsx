@@ -42,9 +42,7 @@ export function NoticeBanner({
       >
         {message}
       </AppText>
-      {action && (
-        <AppButton {...action} variant="plain" size="compact" className="-mr-2 max-w-[45%]" />
-      )}
+      {action && <AppButton {...action} variant="plain" size="compact" className="-mr-2 max-w-[45%]" />}
     </View>
   );
 }

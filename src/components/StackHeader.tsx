@@ -14,13 +14,7 @@ interface StackHeaderProps {
   actions?: ReactNode;
 }
 
-export function StackHeader({
-  title,
-  subtitle,
-  onBack,
-  backIcon = 'arrow-back',
-  actions,
-}: StackHeaderProps) {
+export function StackHeader({ title, subtitle, onBack, backIcon = 'arrow-back', actions }: StackHeaderProps) {
   return (
     <View className={`min-h-16 flex-row items-center py-2 ${READABLE_CONTENT_CLASS}`}>
       {onBack && (
@@ -36,12 +30,7 @@ export function StackHeader({
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText
-            variant="secondary"
-            color="textMuted"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.5}
-          >
+          <AppText variant="secondary" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
             {subtitle}
           </AppText>
         )}

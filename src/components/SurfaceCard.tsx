@@ -8,9 +8,7 @@ interface SurfaceCardProps extends PropsWithChildren {
 }
 
 export function SurfaceCard({ className = '', children }: SurfaceCardProps) {
-  return (
-    <View className={`${CARD_CLASS} border-border p-card-padding ${className}`}>{children}</View>
-  );
+  return <View className={`${CARD_CLASS} border-border p-card-padding ${className}`}>{children}</View>;
 }
 
 interface PressableCardProps extends Omit<PressableProps, 'style'> {

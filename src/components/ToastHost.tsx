@@ -34,9 +34,7 @@ export function ToastHost({ children }: PropsWithChildren) {
 
   const showToast = useCallback((message: string, tone: Tone = 'success') => {
     AccessibilityInfo.announceForAccessibility(message);
-    containerRef.current?.show(message, {
-      renderToast: () => <ToastContent message={message} tone={tone} />,
-    });
+    containerRef.current?.show(<ToastContent message={message} tone={tone} />);
   }, []);
 
   return (
@@ -44,6 +42,7 @@ export function ToastHost({ children }: PropsWithChildren) {
       {children}
       <ToastContainer
         ref={containerRef}
+        renderToast={(toast) => <>{toast.message}</>}
         placement="top"
         offsetTop={insets.top}
         duration={TOAST_DURATION_MS}

@@ -25,9 +25,7 @@ function createAppTheme(scheme: ColorSchemeName) {
     scheme,
     isDark: scheme === 'dark',
     colors,
-    variables: vars(
-      Object.fromEntries(Object.entries(colors).map(([name, color]) => [`--${name}`, color])),
-    ),
+    variables: vars(Object.fromEntries(Object.entries(colors).map(([name, color]) => [`--${name}`, color]))),
     elementTheme: createTheme({
       mode: scheme,
       lightColors: elementColors,
@@ -49,10 +47,7 @@ export function ThemeVariables({ style, ...viewProps }: ViewProps) {
 }
 
 /** Fixes the colour scheme of a subtree, such as a camera view that is always dark. */
-export function ColorSchemeScope({
-  scheme,
-  children,
-}: PropsWithChildren<{ scheme: ColorSchemeName }>) {
+export function ColorSchemeScope({ scheme, children }: PropsWithChildren<{ scheme: ColorSchemeName }>) {
   return (
     <AppThemeContext value={THEMES[scheme]}>
       <ThemeProvider theme={THEMES[scheme].elementTheme}>

@@ -55,11 +55,7 @@ interface LoadErrorStateProps {
   onRetry: () => void;
 }
 
-export function LoadErrorState({
-  title = 'Couldn’t load this',
-  message,
-  onRetry,
-}: LoadErrorStateProps) {
+export function LoadErrorState({ title = 'Couldn’t load this', message, onRetry }: LoadErrorStateProps) {
   useAnnouncement(`${title}. ${message}`);
   return (
     <StateMessage icon="cloud-offline-outline" tone="danger" title={title} message={message}>

@@ -1,5 +1,6 @@
 import type { AppServices } from '../AppServices';
 import { createFileService } from './createFileService';
+import { createHapticsService } from './createHapticsService';
 import { createLifecycleService } from './createLifecycleService';
 import { createNetworkService } from './createNetworkService';
 import { createSecureStorageService } from './createSecureStorageService';
@@ -8,6 +9,7 @@ import { createStorageService } from './createStorageService';
 export function createDeviceServices(): AppServices {
   return {
     files: createFileService(),
+    haptics: createHapticsService(),
     lifecycle: createLifecycleService(),
     network: createNetworkService(),
     secureStorage: createSecureStorageService(),

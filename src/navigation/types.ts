@@ -12,8 +12,7 @@ export type MainTabRoutes = {
 
 /** A task's form, or a start form: empty, from a draft, or holding a scanned code. */
 export type FormRouteParams =
-  | { taskId: string }
-  | { definitionId: string; draftId?: string; scannedCode?: string };
+  { taskId: string } | { definitionId: string; draftId?: string; scannedCode?: string };
 
 export type AppStackRoutes = {
   Connections: undefined;
@@ -34,10 +33,7 @@ export type AppStackRoutes = {
   Password: undefined;
 };
 
-export type AppScreenProps<Name extends keyof AppStackRoutes> = NativeStackScreenProps<
-  AppStackRoutes,
-  Name
->;
+export type AppScreenProps<Name extends keyof AppStackRoutes> = NativeStackScreenProps<AppStackRoutes, Name>;
 
 export type TabScreenProps<Name extends keyof MainTabRoutes> = CompositeScreenProps<
   BottomTabScreenProps<MainTabRoutes, Name>,

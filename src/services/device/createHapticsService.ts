@@ -8,7 +8,7 @@ const FEEDBACK_PLAYERS: Record<HapticFeedback, () => Promise<void>> = {
   error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
 };
 
-export function createDeviceHaptics(): HapticsService {
+export function createHapticsService(): HapticsService {
   return {
     playFeedback(feedback) {
       // Feedback is optional, so a rejection from a device without haptics is ignored.
