@@ -46,6 +46,7 @@ module.exports = {
     createProject(platform, {
       displayName: `acceptance-${platform}`,
       testMatch: ['<rootDir>/acceptance/**/*.test.ts?(x)'],
+      globalSetup: '<rootDir>/dev/testing/buildDevServer.js',
     }),
   ]),
 };
