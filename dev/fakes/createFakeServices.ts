@@ -1,9 +1,15 @@
 import type { AppServices } from '../../src/services/AppServices';
+import { createFakeAudio } from './createFakeAudio';
+import { createFakeCamera } from './createFakeCamera';
+import { createFakeDatePicker } from './createFakeDatePicker';
 import { createFakeFiles } from './createFakeFiles';
 import { createFakeHaptics } from './createFakeHaptics';
 import { createFakeLifecycle } from './createFakeLifecycle';
+import { createFakeLocation } from './createFakeLocation';
 import { createFakeNetwork } from './createFakeNetwork';
+import { createFakeDocumentPicker, createFakePhotos } from './createFakePickers';
 import { createFakeSecureStorage, createFakeStorage, type RowStore } from './createFakeStorage';
+import { createFakeSystemSettings } from './createFakeSystemSettings';
 
 export interface FakeServicesOptions {
   /** Returns the named store in which a fake keeps what survives a restart. Defaults to memory. */
@@ -13,12 +19,19 @@ export interface FakeServicesOptions {
 /** Creates one simulated device. Rendering the app again with the same object is a restart. */
 export function createFakeServices({ openRowStore = () => new Map() }: FakeServicesOptions = {}) {
   return {
+    audio: createFakeAudio(),
+    camera: createFakeCamera(),
+    datePicker: createFakeDatePicker(),
+    documentPicker: createFakeDocumentPicker(),
     files: createFakeFiles(openRowStore('files')),
     haptics: createFakeHaptics(),
     lifecycle: createFakeLifecycle(),
+    location: createFakeLocation(),
     network: createFakeNetwork(),
+    photos: createFakePhotos(),
     secureStorage: createFakeSecureStorage(openRowStore('secure')),
     storage: createFakeStorage(openRowStore('storage')),
+    systemSettings: createFakeSystemSettings(),
   } satisfies AppServices;
 }
 
