@@ -19,11 +19,16 @@ const (
 	CodeForbidden           Code = "forbidden"
 	CodeNotFound            Code = "not_found"
 	CodeTaskClosed          Code = "task_closed"
+	CodeTaskClaimed         Code = "task_claimed"
+	CodeInstanceClosed      Code = "instance_closed"
 	CodeIdempotencyConflict Code = "idempotency_conflict"
 	CodeTooLarge            Code = "too_large"
 	CodeValidationFailed    Code = "validation_failed"
 	CodeNoEligibleAssignee  Code = "no_eligible_assignee"
 	CodeRateLimited         Code = "rate_limited"
+	CodeMethodNotAllowed    Code = "method_not_allowed"
+	CodeInternalError       Code = "internal_error"
+	CodeUnavailable         Code = "unavailable"
 )
 
 // Error is an expected refusal. Every other error is an internal failure, and
@@ -34,6 +39,8 @@ type Error struct {
 	Detail string
 	// FieldErrors maps a field key to the message shown at that field.
 	FieldErrors map[string]string
+	// MissingAttachmentIDs lists the attachments that the client has to upload again.
+	MissingAttachmentIDs []string
 	// RetryAfter is set with CodeRateLimited.
 	RetryAfter time.Duration
 }
