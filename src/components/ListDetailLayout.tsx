@@ -1,0 +1,58 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactNode } from 'react';
+import { BackHandler, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsTabletWidth } from '../hooks/useIsTabletWidth';
+import { tokens } from '../theme';
+import { ScreenFrame } from './ScreenFrame';
+
+interface ListDetailLayoutProps {
+  /** The list with its header. The layout supplies its ScreenFrame. */
+  children: ReactNode;
+  /** The selected item's view, with its own ScreenFrame; falsy without a selection. */
+  detail: ReactNode;
+  /** Fills the detail pane of a wide window while nothing is selected. */
+  placeholder: ReactNode;
+  onCloseDetail: () => void;
+}
+
+/**
+ * A list beside its detail at tablet width. In a narrower window the detail covers the list.
+ * Both stay mounted across a resize, which keeps the scroll position and an open form.
+ */
+export function ListDetailLayout({ children, detail, placeholder, onCloseDetail }: ListDetailLayoutProps) {
+  const isSplit = useIsTabletWidth();
+  const insets = useSafeAreaInsets();
+  const isListCovered = !isSplit && !!detail;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isListCovered) return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onCloseDetail();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isListCovered, onCloseDetail]),
+  );
+
+  return (
+    <View className="flex-1 flex-row">
+      <View
+        className={isSplit ? 'w-2/5 border-r border-border' : 'flex-1'}
+        style={{
+          display: isListCovered ? 'none' : 'flex',
+          maxWidth: isSplit ? tokens.layout.listPaneWidth : '100%',
+        }}
+      >
+        <SafeAreaInsetsContext value={isSplit ? { ...insets, right: 0 } : insets}>
+          <ScreenFrame>{children}</ScreenFrame>
+        </SafeAreaInsetsContext>
+      </View>
+      {(isSplit || isListCovered) && (
+        <View className="flex-1">{detail || <ScreenFrame>{placeholder}</ScreenFrame>}</View>
+      )}
+    </View>
+  );
+}
