@@ -33,6 +33,7 @@ async function startRecording(): Promise<VoiceRecorder> {
   await setAudioMode(true);
   // The constructor takes the platform's options at the top level.
   const platformOptions = Platform.OS === 'ios' ? RECORDING_OPTIONS.ios : RECORDING_OPTIONS.android;
+  // eslint-disable-next-line import/namespace -- AudioModule is a native object, not a module namespace.
   const recorder = new AudioModule.AudioRecorder({ ...RECORDING_OPTIONS, ...platformOptions });
 
   async function releaseRecorder() {
