@@ -1,3 +1,5 @@
+import { runInThisContext } from 'node:vm';
+
 import type { FieldType } from '../../api/api.types';
 import { formatFieldValue } from './formatFieldValue';
 
@@ -19,7 +21,24 @@ describe('formatFieldValue', () => {
     expect(formatFieldValue({ type }, value, { people, locale: 'en' })).toBe(expected);
   });
 
-  it('formats a date without a time zone', () => {
-    expect(formatFieldValue({ type: 'date' }, '2027-03-01')).toBe('1 Mar 2027');
+  describe('on a device far from UTC', () => {
+    // Jest gives tests a copy of process.env; only the original changes the time zone.
+    const environment = runInThisContext('process.env') as NodeJS.ProcessEnv;
+    const originalTimeZone = environment.TZ;
+
+    afterEach(() => {
+      if (originalTimeZone === undefined) delete environment.TZ;
+      else environment.TZ = originalTimeZone;
+    });
+
+    it.each([
+      ['America/Los_Angeles', 480],
+      ['Pacific/Auckland', -780],
+    ])('shows 2027-03-01 as 1 March in %s', (timeZone, offsetMinutes) => {
+      environment.TZ = timeZone;
+
+      expect(new Date('2027-03-01').getTimezoneOffset()).toBe(offsetMinutes);
+      expect(formatFieldValue({ type: 'date' }, '2027-03-01')).toBe('1 Mar 2027');
+    });
   });
 });

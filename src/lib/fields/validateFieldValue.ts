@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 import moment from 'moment';
 
 import type { FormField } from '../../api/api.types';
