@@ -1,0 +1,91 @@
+// Package app connects the services of one organization. The production binary, the dev server
+// and the API tests all start from it.
+package app
+
+import (
+	"context"
+	"errors"
+	"log/slog"
+	"net/http"
+	"time"
+
+	"countersign/internal/auth"
+	"countersign/internal/config"
+	"countersign/internal/httpapi"
+	"countersign/internal/store"
+	"countersign/internal/user"
+)
+
+// Options holds the settings and the dependencies that an entry point provides.
+type Options struct {
+	Config config.Config
+	Logger *slog.Logger
+	Now    func() time.Time
+	// PasswordCost is the bcrypt cost. Zero selects the default.
+	PasswordCost int
+	// AllowRedirectURI, if set, admits OAuth redirect URIs besides the app's.
+	AllowRedirectURI func(uri string) bool
+}
+
+// App holds the open database and the services on it.
+type App struct {
+	Options
+	Store *store.Store
+	Auth  *auth.Service
+	Users *user.Service
+}
+
+// Open migrates the database and builds the services. It starts no background work and opens no
+// connection to Redis, so the administrative commands use it too.
+func Open(ctx context.Context, options Options) (*App, error) {
+	settings := options.Config
+	database, err := store.Open(ctx, store.Options{DataDir: settings.DataDirectory, DatabaseURL: settings.DatabaseURL})
+	if err != nil {
+		return nil, err
+	}
+	application := &App{Options: options, Store: database}
+	if err := application.buildServices(); err != nil {
+		return nil, errors.Join(err, database.Close())
+	}
+	return application, nil
+}
+
+func (a *App) buildServices() error {
+	signingKey, err := auth.LoadSigningKey(a.Config.DataDirectory)
+	if err != nil {
+		return err
+	}
+	a.Auth = auth.NewService(auth.Options{
+		Store:            a.Store,
+		SigningKey:       signingKey,
+		BaseURL:          a.Config.BaseURL(),
+		OIDC:             a.Config.OIDC,
+		Now:              a.Now,
+		PasswordCost:     a.PasswordCost,
+		AllowRedirectURI: a.AllowRedirectURI,
+	})
+	a.Users = &user.Service{Store: a.Store}
+	return nil
+}
+
+// NewHandler returns the HTTP handler of the API and the pages.
+func (a *App) NewHandler() (http.Handler, error) {
+	return httpapi.NewHandler(httpapi.Dependencies{
+		Config: a.Config,
+		Logger: a.Logger,
+		Auth:   a.Auth,
+		Users:  a.Users,
+	})
+}
+
+// RunBackground runs the background work of a serving process. It returns when ctx is cancelled
+// and that work has stopped.
+func (a *App) RunBackground(ctx context.Context) error {
+	<-ctx.Done()
+	return nil
+}
+
+// Close releases the database.
+func (a *App) Close() error {
+	return a.Store.Close()
+}
