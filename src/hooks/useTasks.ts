@@ -1,0 +1,55 @@
+import { useMemo } from 'react';
+
+import { useAccountSelector } from '../../context/AccountContext';
+import type { TaskDetail, TaskPage } from '../api/api.types';
+import { getTask, listTasks } from '../api/tasks/tasks.api';
+import { filterOfflineTasks, type TaskFilter } from '../lib/filterOfflineTasks';
+import { TASK_LIST_KEY_PREFIX } from '../store/cache/cacheSlice';
+import { selectPrefetchedTasks } from '../store/cache/prefetchSlice';
+import { type CachedList, useCachedList } from './useCachedList';
+import { type CachedResource, useCachedResource, usePrefetchedFallback } from './useCachedResource';
+
+const getListKey = (filter: TaskFilter, query: string) => `${TASK_LIST_KEY_PREFIX}${filter}/${query}`;
+
+/** Lists the Inbox. Offline it lists, filters and searches the prefetched tasks. */
+export function useTaskList({ filter, query = '' }: { filter: TaskFilter; query?: string }): CachedList<TaskPage> {
+  const searchText = query.trim();
+  const list = useCachedList(getListKey(filter, searchText), (client, cursor) => {
+    const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+    return listTasks(client, { filter, query: searchText || undefined, timeZone, cursor });
+  });
+  const needsPrefetch = list.isOffline || !list.data;
+  const tasks = useAccountSelector((state) => (needsPrefetch ? selectPrefetchedTasks(state) : undefined));
+  const inboxUpdatedAt = useAccountSelector((state) => state.cache.entries[getListKey('all', '')]?.updatedAt);
+
+  const prefetchedPage = useMemo(
+    () =>
+      tasks && {
+        items: filterOfflineTasks(tasks, { filter, query: searchText }),
+        nextCursor: null,
+        totalCount: tasks.length,
+        overdueCount: filterOfflineTasks(tasks, { filter: 'overdue' }).length,
+        dueTodayCount: filterOfflineTasks(tasks, { filter: 'dueToday' }).length,
+      },
+    [tasks, filter, searchText],
+  );
+
+  // Online, the server may match more than the prefetch does, so no match is not yet an answer.
+  if (!prefetchedPage || (!list.isOffline && prefetchedPage.items.length === 0)) return list;
+  return {
+    ...list,
+    data: prefetchedPage,
+    items: prefetchedPage.items,
+    updatedAt: inboxUpdatedAt,
+    isLoading: false,
+    hasMore: false,
+    loadMore: async () => undefined,
+  };
+}
+
+/** Returns a task with its form, from the prefetch when it has never been opened. */
+export function useTask(taskId: string): CachedResource<TaskDetail> {
+  const resource = useCachedResource(`tasks/detail/${taskId}`, (client) => getTask(client, taskId));
+  const prefetchedTask = useAccountSelector((state) => selectPrefetchedTasks(state)?.find(({ id }) => id === taskId));
+  return usePrefetchedFallback(resource, taskId, prefetchedTask);
+}

@@ -1,0 +1,34 @@
+import moment from 'moment';
+
+export type TaskFilter = 'all' | 'overdue' | 'dueToday';
+
+interface SearchableTask {
+  title: string;
+  workflowName: string;
+  stepName: string;
+  signature: string;
+  dueAt?: string;
+}
+
+function foldSearchText(text: string): string {
+  return text.normalize('NFKD').replace(/[\u0300-\u036f]/g, '').toLowerCase();
+}
+
+function matchesFilter({ dueAt }: SearchableTask, filter: TaskFilter, now: number): boolean {
+  if (filter === 'all') return true;
+  if (!dueAt) return false;
+  const isOverdue = Date.parse(dueAt) < now;
+  return filter === 'overdue' ? isOverdue : !isOverdue && moment(dueAt).isSame(now, 'day');
+}
+
+/** Applies the Inbox filter and search to prefetched tasks, ignoring case and accents. */
+export function filterOfflineTasks<Item extends SearchableTask>(
+  tasks: readonly Item[],
+  { filter, query = '' }: { filter: TaskFilter; query?: string },
+  now: number = Date.now(),
+): Item[] {
+  const foldedQuery = foldSearchText(query.trim());
+  const matchesQuery = ({ title, workflowName, stepName, signature }: Item) =>
+    foldSearchText([title, workflowName, stepName, signature].join('\n')).includes(foldedQuery);
+  return tasks.filter((task) => matchesFilter(task, filter, now) && (!foldedQuery || matchesQuery(task)));
+}

@@ -1,0 +1,64 @@
+import { shallowEqual } from 'react-redux';
+
+import type { ApiClient } from '../../api/createApiClient';
+import { revalidateDefinitions } from '../../api/definitions/definitions.api';
+import type { Page, Versioned } from '../../api/requests';
+import { revalidateTaskDetails } from '../../api/tasks/tasks.api';
+import { coalesceCalls } from '../../lib/coalesceCalls';
+import type { AccountStore } from '../account/createAccountStore';
+import { pagesPrefetched } from './prefetchSlice';
+
+export const MAX_PREFETCHED_TASK_COUNT = 500;
+const MAX_PAGE_SIZE = 200;
+
+export interface Prefetcher {
+  /** Stores the most urgent tasks with their forms. */
+  syncTasks(): Promise<void>;
+  /** Stores every workflow with its start form. */
+  syncDefinitions(): Promise<void>;
+}
+
+type PageRequest<Body> = (
+  query: { cursor?: string; limit: number },
+  previous?: Versioned<Body>,
+) => Promise<Versioned<Body>>;
+
+/** Follows the cursor up to `maxItemCount` items, revalidating each page by its ETag. */
+async function revalidatePages<Body extends Page<unknown>>(
+  requestPage: PageRequest<Body>,
+  previousPages: Versioned<Body>[] | null,
+  maxItemCount: number,
+): Promise<Versioned<Body>[]> {
+  const pages: Versioned<Body>[] = [];
+  let cursor: string | undefined;
+  do {
+    const limit = Math.min(MAX_PAGE_SIZE, maxItemCount - pages.length * MAX_PAGE_SIZE);
+    const page = await requestPage({ cursor, limit }, previousPages?.[pages.length]);
+    pages.push(page);
+    cursor = page.body.nextCursor ?? undefined;
+  } while (cursor && pages.length * MAX_PAGE_SIZE < maxItemCount);
+  return pages;
+}
+
+export function createPrefetcher(store: AccountStore, client: ApiClient): Prefetcher {
+  return {
+    syncTasks: coalesceCalls(async () => {
+      const previousPages = store.getState().prefetch.taskPages;
+      const taskPages = await revalidatePages(
+        (query, previous) => revalidateTaskDetails(client, query, previous),
+        previousPages,
+        MAX_PREFETCHED_TASK_COUNT,
+      );
+      if (!shallowEqual(taskPages, previousPages)) store.dispatch(pagesPrefetched({ taskPages }));
+    }),
+    syncDefinitions: coalesceCalls(async () => {
+      const previousPages = store.getState().prefetch.definitionPages;
+      const definitionPages = await revalidatePages(
+        (query, previous) => revalidateDefinitions(client, query, previous),
+        previousPages,
+        Infinity,
+      );
+      if (!shallowEqual(definitionPages, previousPages)) store.dispatch(pagesPrefetched({ definitionPages }));
+    }),
+  };
+}

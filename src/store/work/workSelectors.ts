@@ -1,0 +1,53 @@
+import type { Draft, DraftAttachment, OutboxItem, PendingSubmission, WorkState } from './work.types';
+
+export type TaskWorkState = 'none' | 'draft' | 'queued' | 'failed';
+
+export function findDraftSubmission(work: WorkState, draftId: string): PendingSubmission | undefined {
+  return Object.values(work.outbox).find(
+    (item): item is PendingSubmission => item.kind === 'submission' && item.draftId === draftId,
+  );
+}
+
+/** A draft is read-only unless it has no submission or the server has refused it. */
+export function isDraftLocked(work: WorkState, draftId: string): boolean {
+  const submission = findDraftSubmission(work, draftId);
+  return submission !== undefined && !(submission.state === 'Failed' && submission.failure?.isRefusal);
+}
+
+export function findTaskDraft(work: WorkState, taskId: string): Draft | undefined {
+  return Object.values(work.drafts).find((draft) => draft.taskId === taskId);
+}
+
+export function getTaskWorkState(work: WorkState, taskId: string): TaskWorkState {
+  const draft = findTaskDraft(work, taskId);
+  if (!draft) return 'none';
+  const submission = findDraftSubmission(work, draft.id);
+  if (!submission) return 'draft';
+  return submission.state === 'Failed' ? 'failed' : 'queued';
+}
+
+/** Lists the start drafts that are not in the outbox, most recently edited first. */
+export function listStartDrafts(work: WorkState): Draft[] {
+  return Object.values(work.drafts)
+    .filter((draft) => draft.taskId === undefined && !isDraftLocked(work, draft.id))
+    .sort((first, second) => second.updatedAt.localeCompare(first.updatedAt));
+}
+
+/** Lists the outbox in sending order. */
+export function listOutboxItems(work: Pick<WorkState, 'outbox'>): OutboxItem[] {
+  return Object.values(work.outbox).sort((first, second) => first.createdAt - second.createdAt);
+}
+
+/** Lists the files that `submission` sends. The files of a hidden field stay on the device. */
+export function listSubmittedAttachments(draft: Draft, submission: PendingSubmission): DraftAttachment[] {
+  return draft.attachments.filter(({ id, fieldKey }) => {
+    if (fieldKey === undefined) return true;
+    const value = submission.values[fieldKey];
+    return Array.isArray(value) && value.includes(id);
+  });
+}
+
+export function countUnsentItems(work: WorkState): number {
+  const comments = Object.values(work.outbox).filter((item) => item.kind === 'comment' && item.state !== 'Done');
+  return Object.keys(work.drafts).length + comments.length;
+}
