@@ -37,7 +37,12 @@ export function toSessionTokens(grant: TokenGrant): SessionTokens {
   };
 }
 
-export function createSession({ loadTokens, saveTokens, requestRefresh, onExpired }: SessionOptions): Session {
+export function createSession({
+  loadTokens,
+  saveTokens,
+  requestRefresh,
+  onExpired,
+}: SessionOptions): Session {
   let tokens: SessionTokens | null = null;
   let pendingRefresh: Promise<string> | undefined;
   let isClosed = false;

@@ -31,7 +31,10 @@ function appendPage<Body extends ItemPage>(list: Body, page: Body): Body {
  * A `useCachedResource` for a cursor-paged list. `data` holds every loaded item, with the other
  * properties of the latest page. A refresh reloads as many pages as this component has loaded.
  */
-export function useCachedList<Body extends ItemPage>(key: string, requestPage: PageRequest<Body>): CachedList<Body> {
+export function useCachedList<Body extends ItemPage>(
+  key: string,
+  requestPage: PageRequest<Body>,
+): CachedList<Body> {
   const { cache, client } = useAccount();
   const loadedPages = useRef({ key, count: 1 });
   const isRequestingPage = useRef(false);

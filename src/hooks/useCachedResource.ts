@@ -27,7 +27,10 @@ function useRetainedValue<Value>(key: string, value: Value | undefined): Value |
  * Returns the cached response for `key` at once and revalidates it with `request`. The key names
  * everything that the request depends on, under a prefix such as `instances/`.
  */
-export function useCachedResource<Data>(key: string, request: (client: ApiClient) => Promise<Data>): CachedResource<Data> {
+export function useCachedResource<Data>(
+  key: string,
+  request: (client: ApiClient) => Promise<Data>,
+): CachedResource<Data> {
   const { cache, client } = useAccount();
   const storedEntry = useAccountSelector((state) => state.cache.entries[key] as CacheEntry<Data> | undefined);
   const entry = useRetainedValue(key, storedEntry);
@@ -44,7 +47,11 @@ export function useCachedResource<Data>(key: string, request: (client: ApiClient
 }
 
 /** Supplies `prefetched` while `resource` has no data, and offline, when the prefetch is the newer copy. */
-export function usePrefetchedFallback<Data>(resource: CachedResource<Data>, key: string, prefetched?: Data): CachedResource<Data> {
+export function usePrefetchedFallback<Data>(
+  resource: CachedResource<Data>,
+  key: string,
+  prefetched?: Data,
+): CachedResource<Data> {
   const fallback = useRetainedValue(key, prefetched);
   const shouldUseFallback = fallback !== undefined && (resource.data === undefined || resource.isOffline);
   return shouldUseFallback ? { ...resource, data: fallback, isLoading: false } : resource;

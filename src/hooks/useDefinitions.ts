@@ -16,11 +16,18 @@ export function useDefinitions(): DefinitionList {
   const definitions = useAccountSelector(selectPrefetchedDefinitions);
   // The prefetch holds the data; the cache entry records when it was last confirmed.
   const sync = useCachedResource('definitions/list', () => prefetcher.syncDefinitions().then(() => true));
-  return { ...sync, data: definitions, items: definitions ?? NO_DEFINITIONS, isLoading: !definitions && !sync.error };
+  return {
+    ...sync,
+    data: definitions,
+    items: definitions ?? NO_DEFINITIONS,
+    isLoading: !definitions && !sync.error,
+  };
 }
 
 export function useStartForm(definitionId: string): CachedResource<Form> {
-  const resource = useCachedResource(`definitions/form/${definitionId}`, (client) => getStartForm(client, definitionId));
+  const resource = useCachedResource(`definitions/form/${definitionId}`, (client) =>
+    getStartForm(client, definitionId),
+  );
   const prefetchedForm = useAccountSelector(
     (state) => selectPrefetchedDefinitions(state)?.find(({ id }) => id === definitionId)?.form,
   );

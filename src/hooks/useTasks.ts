@@ -12,7 +12,13 @@ import { type CachedResource, useCachedResource, usePrefetchedFallback } from '.
 const getListKey = (filter: TaskFilter, query: string) => `${TASK_LIST_KEY_PREFIX}${filter}/${query}`;
 
 /** Lists the Inbox. Offline it lists, filters and searches the prefetched tasks. */
-export function useTaskList({ filter, query = '' }: { filter: TaskFilter; query?: string }): CachedList<TaskPage> {
+export function useTaskList({
+  filter,
+  query = '',
+}: {
+  filter: TaskFilter;
+  query?: string;
+}): CachedList<TaskPage> {
   const searchText = query.trim();
   const list = useCachedList(getListKey(filter, searchText), (client, cursor) => {
     const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
@@ -50,6 +56,8 @@ export function useTaskList({ filter, query = '' }: { filter: TaskFilter; query?
 /** Returns a task with its form, from the prefetch when it has never been opened. */
 export function useTask(taskId: string): CachedResource<TaskDetail> {
   const resource = useCachedResource(`tasks/detail/${taskId}`, (client) => getTask(client, taskId));
-  const prefetchedTask = useAccountSelector((state) => selectPrefetchedTasks(state)?.find(({ id }) => id === taskId));
+  const prefetchedTask = useAccountSelector((state) =>
+    selectPrefetchedTasks(state)?.find(({ id }) => id === taskId),
+  );
   return usePrefetchedFallback(resource, taskId, prefetchedTask);
 }

@@ -11,7 +11,10 @@ interface SearchableTask {
 }
 
 function foldSearchText(text: string): string {
-  return text.normalize('NFKD').replace(/[\u0300-\u036f]/g, '').toLowerCase();
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
 }
 
 function matchesFilter({ dueAt }: SearchableTask, filter: TaskFilter, now: number): boolean {

@@ -6,7 +6,12 @@ import { type ApiClient, createApiClient } from '../api/createApiClient';
 import { type SessionTokens, toSessionTokens } from '../api/createSession';
 import { createId } from '../lib/createId';
 import type { AppServices } from '../services/AppServices';
-import { countStoredUnsentItems, deleteConnectionData, deleteSessionData, listWorkKeys } from './account/accountStorage';
+import {
+  countStoredUnsentItems,
+  deleteConnectionData,
+  deleteSessionData,
+  listWorkKeys,
+} from './account/accountStorage';
 import { createDetachedClient } from './account/createDetachedClient';
 import { type Account, openAccount } from './account/openAccount';
 import { saveSessionTokens } from './account/sessionStorage';
@@ -80,7 +85,10 @@ export function createAccountRegistry(options: AccountRegistryOptions): AccountR
     appStore.dispatch(connectionUpdated({ id, changes }));
   }
 
-  async function registerAccount({ id: connectionId, serverUrl }: Connection, userId: string): Promise<Account> {
+  async function registerAccount(
+    { id: connectionId, serverUrl }: Connection,
+    userId: string,
+  ): Promise<Account> {
     const account: Account = await openAccount({
       connectionId,
       userId,
@@ -103,7 +111,11 @@ export function createAccountRegistry(options: AccountRegistryOptions): AccountR
   }
 
   /** The device has forgotten `tokens`, so a failure leaves only a session that expires unused. */
-  async function revokeTokens(account: Account, tokens: SessionTokens | null, isSignOut: boolean): Promise<void> {
+  async function revokeTokens(
+    account: Account,
+    tokens: SessionTokens | null,
+    isSignOut: boolean,
+  ): Promise<void> {
     if (!tokens) return;
     const client = createDetachedClient({ serverUrl: account.serverUrl, isConnected, tokens });
     if (isSignOut) await options.beforeRevoke(account.connectionId, client).catch(() => undefined);
@@ -135,7 +147,13 @@ export function createAccountRegistry(options: AccountRegistryOptions): AccountR
     signOut: (connectionId) => runExclusively(() => signOut(connectionId)),
     addConnection(address) {
       const createdAt = new Date().toISOString();
-      const connection = { ...address, id: createId(), createdAt, biometricEnabled: false, isSignedIn: false };
+      const connection = {
+        ...address,
+        id: createId(),
+        createdAt,
+        biometricEnabled: false,
+        isSignedIn: false,
+      };
       appStore.dispatch(connectionAdded(connection));
       return connection;
     },
@@ -181,14 +199,18 @@ export function createAccountRegistry(options: AccountRegistryOptions): AccountR
       let count = 0;
       for (const key of new Set(workKeys)) {
         const isOpen = account && key === openKey;
-        count += isOpen ? countUnsentItems(account.store.getState().work) : await countStoredUnsentItems(services, key);
+        count += isOpen
+          ? countUnsentItems(account.store.getState().work)
+          : await countStoredUnsentItems(services, key);
       }
       return count;
     },
     async openAll() {
       await Promise.all(
         selectConnections(appStore.getState()).map((connection) =>
-          connection.isSignedIn && connection.userId ? registerAccount(connection, connection.userId) : undefined,
+          connection.isSignedIn && connection.userId
+            ? registerAccount(connection, connection.userId)
+            : undefined,
         ),
       );
     },

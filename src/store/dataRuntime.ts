@@ -87,7 +87,10 @@ export function leaseDataRuntime(services: AppServices): RuntimeLease {
       shared.leaseCount -= 1;
       if (shared.leaseCount > 0) return;
       // A runtime that failed to open has nothing to close; the lease holder has seen the error.
-      shared.closing = shared.runtime.then((runtime) => runtime.close(), () => undefined);
+      shared.closing = shared.runtime.then(
+        (runtime) => runtime.close(),
+        () => undefined,
+      );
       await shared.closing;
     },
   };

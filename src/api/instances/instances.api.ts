@@ -17,18 +17,34 @@ export function getInstance(client: ApiClient, instanceId: string): Promise<Inst
   return getJson(client, encodePath`/instances/${instanceId}`);
 }
 
-export function createComment(client: ApiClient, instanceId: string, request: CommentRequest): Promise<InstanceComment> {
+export function createComment(
+  client: ApiClient,
+  instanceId: string,
+  request: CommentRequest,
+): Promise<InstanceComment> {
   return postJson(client, encodePath`/instances/${instanceId}/comments`, request);
 }
 
-export function withdrawInstance(client: ApiClient, instanceId: string, request: TerminationRequest): Promise<void> {
+export function withdrawInstance(
+  client: ApiClient,
+  instanceId: string,
+  request: TerminationRequest,
+): Promise<void> {
   return postJson(client, encodePath`/instances/${instanceId}/withdraw`, request);
 }
 
-export function cancelInstance(client: ApiClient, instanceId: string, request: TerminationRequest): Promise<void> {
+export function cancelInstance(
+  client: ApiClient,
+  instanceId: string,
+  request: TerminationRequest,
+): Promise<void> {
   return postJson(client, encodePath`/instances/${instanceId}/cancel`, request);
 }
 
-export function reassignTask(client: ApiClient, instanceId: string, request: ReassignmentRequest): Promise<void> {
+export function reassignTask(
+  client: ApiClient,
+  instanceId: string,
+  request: ReassignmentRequest,
+): Promise<void> {
   return postJson(client, encodePath`/instances/${instanceId}/reassign`, request);
 }

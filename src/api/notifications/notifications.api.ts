@@ -10,7 +10,10 @@ export async function unregisterDevice(client: ApiClient, device: PushDevice): P
   await client.delete('/push/register', { data: device });
 }
 
-export function listNotifications(client: ApiClient, query?: QueryOf<'listNotifications'>): Promise<NotificationPage> {
+export function listNotifications(
+  client: ApiClient,
+  query?: QueryOf<'listNotifications'>,
+): Promise<NotificationPage> {
   return getJson(client, '/notifications', query);
 }
 

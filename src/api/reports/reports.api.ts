@@ -8,11 +8,19 @@ export function listReports(client: ApiClient, query?: QueryOf<'listReports'>): 
   return getJson(client, '/reports', query);
 }
 
-export function getReport(client: ApiClient, reportId: string, query?: QueryOf<'getReport'>): Promise<Report> {
+export function getReport(
+  client: ApiClient,
+  reportId: string,
+  query?: QueryOf<'getReport'>,
+): Promise<Report> {
   return getJson(client, encodePath`/reports/${reportId}`, query);
 }
 
-export function getReportChart(client: ApiClient, reportId: string, query?: QueryOf<'getReportChart'>): Promise<ReportChart> {
+export function getReportChart(
+  client: ApiClient,
+  reportId: string,
+  query?: QueryOf<'getReportChart'>,
+): Promise<ReportChart> {
   return getJson(client, encodePath`/reports/${reportId}/chart`, query);
 }
 

@@ -16,7 +16,10 @@ import type { SessionOwner } from './sessionStorage';
 type StorageServices = Pick<AppServices, 'files' | 'secureStorage' | 'storage'>;
 
 /** Deletes a user's tokens and cache, and keeps their drafts. Each step runs even if another fails. */
-export async function deleteSessionData(services: StorageServices, { connectionId, userId }: SessionOwner): Promise<void> {
+export async function deleteSessionData(
+  services: StorageServices,
+  { connectionId, userId }: SessionOwner,
+): Promise<void> {
   const cachePath = getAccountPath(connectionId, userId) + CACHE_SEGMENT;
   await Promise.allSettled([
     services.secureStorage.removeItem(getSessionKey(connectionId)),
@@ -35,7 +38,9 @@ export async function deleteConnectionData(services: StorageServices, connection
 
 export async function listWorkKeys({ storage }: StorageServices, connectionId: string): Promise<string[]> {
   const prefix = getConnectionKeyPrefix(connectionId);
-  return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix) && key.endsWith(WORK_KEY_SUFFIX));
+  return (await storage.getAllKeys()).filter(
+    (key) => key.startsWith(prefix) && key.endsWith(WORK_KEY_SUFFIX),
+  );
 }
 
 /** An unreadable row counts as one item, so that the user is warned before it is deleted. */

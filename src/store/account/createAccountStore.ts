@@ -1,4 +1,4 @@
-import { configureStore } from '@reduxjs/toolkit';
+import { combineReducers, configureStore } from '@reduxjs/toolkit';
 
 import { CACHE_FORMAT, cacheSlice } from '../cache/cacheSlice';
 import { PREFETCH_FORMAT, prefetchSlice } from '../cache/prefetchSlice';
@@ -11,13 +11,14 @@ import { statusSlice } from './statusSlice';
 /** Creates the store of one user on one connection. Each persisted slice has its own rows. */
 export function createAccountStore(accountPath: string, persistence: Persistence) {
   const cachePath = accountPath + CACHE_SEGMENT;
+  const reducer = combineReducers({
+    work: persistence.persist(accountPath + WORK_KEY_SUFFIX, WORK_FORMAT, workSlice.reducer),
+    cache: persistence.persist(`${cachePath}/responses`, CACHE_FORMAT, cacheSlice.reducer),
+    prefetch: persistence.persist(`${cachePath}/prefetch`, PREFETCH_FORMAT, prefetchSlice.reducer),
+    status: statusSlice.reducer,
+  });
   return configureStore({
-    reducer: {
-      work: persistence.persist(accountPath + WORK_KEY_SUFFIX, WORK_FORMAT, workSlice.reducer),
-      cache: persistence.persist(`${cachePath}/responses`, CACHE_FORMAT, cacheSlice.reducer),
-      prefetch: persistence.persist(`${cachePath}/prefetch`, PREFETCH_FORMAT, prefetchSlice.reducer),
-      status: statusSlice.reducer,
-    },
+    reducer,
     middleware: (getDefaultMiddleware) => getDefaultMiddleware(MIDDLEWARE_OPTIONS),
   });
 }

@@ -32,7 +32,11 @@ export interface Account extends SessionOwner {
   /** Deleted at sign-out. */
   cacheDirectory: string;
   /** Saves the response for `urlPath` at `path`. Rejects with an `ApiError`. */
-  downloadFile(urlPath: string, path: string, options?: Omit<FileDownloadOptions, 'headers'>): Promise<StoredFile>;
+  downloadFile(
+    urlPath: string,
+    path: string,
+    options?: Omit<FileDownloadOptions, 'headers'>,
+  ): Promise<StoredFile>;
   /** Reloads what a change to a task or instance can affect. */
   refreshWorkflowData(): void;
   /** Sends the outbox and reloads everything. It never rejects. */
@@ -59,7 +63,8 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
 
   function recordOutcome(error?: ApiError): void {
     const isReachable = error?.kind !== 'network';
-    if (store.getState().status.isServerReachable !== isReachable) store.dispatch(reachabilityChanged(isReachable));
+    if (store.getState().status.isServerReachable !== isReachable)
+      store.dispatch(reachabilityChanged(isReachable));
     if (error?.kind === 'network' || error?.kind === 'server') options.onRequestFailed(error);
   }
 

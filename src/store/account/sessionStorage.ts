@@ -8,13 +8,23 @@ export interface SessionOwner {
 }
 
 /** Returns null unless the stored tokens belong to `owner.userId`. */
-export async function loadSessionTokens(storage: SecureStorageService, owner: SessionOwner): Promise<SessionTokens | null> {
+export async function loadSessionTokens(
+  storage: SecureStorageService,
+  owner: SessionOwner,
+): Promise<SessionTokens | null> {
   const json = await storage.getItem(getSessionKey(owner.connectionId));
   if (json === null) return null;
   const { userId, ...tokens }: SessionTokens & { userId: string } = JSON.parse(json);
   return userId === owner.userId ? tokens : null;
 }
 
-export function saveSessionTokens(storage: SecureStorageService, owner: SessionOwner, tokens: SessionTokens): Promise<void> {
-  return storage.setItem(getSessionKey(owner.connectionId), JSON.stringify({ ...tokens, userId: owner.userId }));
+export function saveSessionTokens(
+  storage: SecureStorageService,
+  owner: SessionOwner,
+  tokens: SessionTokens,
+): Promise<void> {
+  return storage.setItem(
+    getSessionKey(owner.connectionId),
+    JSON.stringify({ ...tokens, userId: owner.userId }),
+  );
 }

@@ -27,7 +27,9 @@ export interface CacheState {
 const initialState: CacheState = { entries: {} };
 
 function evictOldestEntries(entries: CacheState['entries'], newestKey: string): CacheState['entries'] {
-  const newestFirst = Object.entries(entries).sort(([, first], [, second]) => second.updatedAt - first.updatedAt);
+  const newestFirst = Object.entries(entries).sort(
+    ([, first], [, second]) => second.updatedAt - first.updatedAt,
+  );
   let totalLength = 0;
   return Object.fromEntries(
     newestFirst.filter(([key, entry], index) => {

@@ -20,7 +20,10 @@ export const prefetchSlice = createSlice({
   name: 'prefetch',
   initialState,
   reducers: {
-    pagesPrefetched: (state, { payload }: PayloadAction<Partial<PrefetchState>>) => ({ ...state, ...payload }),
+    pagesPrefetched: (state, { payload }: PayloadAction<Partial<PrefetchState>>) => ({
+      ...state,
+      ...payload,
+    }),
   },
   extraReducers(builder) {
     builder.addCase(workActions.itemSent, (state, { payload: { taskId } }) => {

@@ -48,7 +48,8 @@ export function createOutboxSender(options: OutboxSenderOptions): OutboxSender {
   let isStopped = false;
   let isUnauthorized = false;
 
-  const listQueuedItems = () => listOutboxItems(store.getState().work).filter(({ state }) => state === 'Queued');
+  const listQueuedItems = () =>
+    listOutboxItems(store.getState().work).filter(({ state }) => state === 'Queued');
   const canSend = () => !isStopped && !isUnauthorized && isConnected();
 
   function getWaitMs({ nextAttemptAt = 0 }: OutboxItem): number {

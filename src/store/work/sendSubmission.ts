@@ -22,7 +22,9 @@ async function uploadFiles(
 ): Promise<void> {
   for (const attachment of attachments) {
     const setUploadState = (uploadState: UploadState) =>
-      store.dispatch(workActions.uploadStateChanged({ draftId, attachmentIds: [attachment.id], uploadState }));
+      store.dispatch(
+        workActions.uploadStateChanged({ draftId, attachmentIds: [attachment.id], uploadState }),
+      );
     setUploadState('Uploading');
     try {
       if (!(await files.getFile(attachment.path))) {
@@ -61,7 +63,11 @@ export async function sendSubmission(
       reauthToken,
     });
 
-  await uploadFiles(context, draftId, attachments.filter(({ uploadState }) => uploadState !== 'Uploaded'));
+  await uploadFiles(
+    context,
+    draftId,
+    attachments.filter(({ uploadState }) => uploadState !== 'Uploaded'),
+  );
   try {
     return await postSubmission();
   } catch (error) {

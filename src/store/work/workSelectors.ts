@@ -48,6 +48,8 @@ export function listSubmittedAttachments(draft: Draft, submission: PendingSubmis
 }
 
 export function countUnsentItems(work: WorkState): number {
-  const comments = Object.values(work.outbox).filter((item) => item.kind === 'comment' && item.state !== 'Done');
+  const comments = Object.values(work.outbox).filter(
+    (item) => item.kind === 'comment' && item.state !== 'Done',
+  );
   return Object.keys(work.drafts).length + comments.length;
 }

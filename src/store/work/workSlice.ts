@@ -91,7 +91,8 @@ export const workSlice = createSlice({
     workRestored(state, { payload: now }: PayloadAction<number>) {
       for (const item of Object.values(state.outbox)) {
         if (item.state === 'Sending') item.state = 'Queued';
-        if (item.sentAt !== undefined && now - item.sentAt > SENT_ITEM_RETENTION_MS) delete state.outbox[item.id];
+        if (item.sentAt !== undefined && now - item.sentAt > SENT_ITEM_RETENTION_MS)
+          delete state.outbox[item.id];
       }
       for (const attachment of Object.values(state.drafts).flatMap((draft) => draft.attachments)) {
         if (attachment.uploadState === 'Uploading') attachment.uploadState = 'Local';
