@@ -77,10 +77,11 @@ func TestApplyValuesRejects(t *testing.T) {
 	}
 }
 
-func TestApplyValuesRejectsAHugeExponentWithoutExpandingIt(t *testing.T) {
-	_, fieldErrors := applyToClaim(t, "claim", "staff", `{"items":[{"price":1e999999999}]}`)
+func TestApplyValuesRejectsHugeExponents(t *testing.T) {
+	_, fieldErrors := applyToClaim(t, "claim", "staff", `{"items":[{"price":1e9999},{"price":1e999999999}]}`)
 
 	assert.Equal(t, messageTooManyDigits, fieldErrors["items.0.price"])
+	assert.Equal(t, messageInvalidNumber, fieldErrors["items.1.price"])
 }
 
 // FuzzApplyValues checks that accepted values are canonical: submitting them again changes nothing.

@@ -38,7 +38,7 @@ const (
 
 const (
 	maxIDLength = 64
-	// maxNumberLength and maxNumberExponent reject input such as 1e999999999 before any arithmetic.
+	// maxNumberLength and maxNumberExponent reject input such as 1e9999 before any arithmetic.
 	maxNumberLength   = 64
 	maxNumberExponent = 64
 )

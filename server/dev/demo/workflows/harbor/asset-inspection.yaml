@@ -77,7 +77,13 @@ steps:
       workDone: readOnly
     paths:
       - { id: sign-off, name: Sign off, endStatus: Completed }
-      - { id: inspect-again, name: Inspect again, targetStepId: inspect, requiresComment: true, style: secondary }
+      - {
+          id: inspect-again,
+          name: Inspect again,
+          targetStepId: inspect,
+          requiresComment: true,
+          style: secondary,
+        }
 
 reports:
   - id: assets-by-condition

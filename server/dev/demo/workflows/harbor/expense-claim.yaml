@@ -17,8 +17,23 @@ fields:
       - { key: description, label: Description, type: text, maxLength: 80, required: true }
       - { key: category, label: Category, type: choice, options: [Travel, Meals, Hotel, Other] }
       - { key: quantity, label: Quantity, type: number, min: 1, decimalPlaces: 0, required: true }
-      - { key: unitPrice, label: Unit price, type: number, min: 0, decimalPlaces: 2, currency: EUR, required: true }
-      - { key: amount, label: Amount, type: number, decimalPlaces: 2, currency: EUR, product: [quantity, unitPrice] }
+      - {
+          key: unitPrice,
+          label: Unit price,
+          type: number,
+          min: 0,
+          decimalPlaces: 2,
+          currency: EUR,
+          required: true,
+        }
+      - {
+          key: amount,
+          label: Amount,
+          type: number,
+          decimalPlaces: 2,
+          currency: EUR,
+          product: [quantity, unitPrice],
+        }
   - { key: total, label: Total, type: number, decimalPlaces: 2, currency: EUR, sum: items.amount }
   - { key: receipts, label: Receipts, type: attachment, helpText: Add a photo or PDF of each receipt. }
   - { key: paymentDate, label: Payment date, type: date }

@@ -9,7 +9,13 @@ startGroups: [staff]
 ownerGroup: hr
 
 fields:
-  - { key: summary, label: Summary, type: text, maxLength: 80, helpText: Your manager sees this in their Inbox. }
+  - {
+      key: summary,
+      label: Summary,
+      type: text,
+      maxLength: 80,
+      helpText: Your manager sees this in their Inbox.,
+    }
   - { key: leaveType, label: Type of leave, type: choice, options: [Annual, Training, Parental, Unpaid] }
   - { key: firstDay, label: First day, type: date }
   - { key: lastDay, label: Last day, type: date }
