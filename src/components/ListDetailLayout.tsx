@@ -1,8 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, type ReactNode } from 'react';
-import { BackHandler, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useHardwareBack } from '../hooks/useHardwareBack';
 import { useIsTabletWidth } from '../hooks/useIsTabletWidth';
 import { tokens } from '../theme';
 import { ScreenFrame } from './ScreenFrame';
@@ -25,17 +25,7 @@ export function ListDetailLayout({ children, detail, placeholder, onCloseDetail 
   const isSplit = useIsTabletWidth();
   const insets = useSafeAreaInsets();
   const isListCovered = !isSplit && !!detail;
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!isListCovered) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onCloseDetail();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isListCovered, onCloseDetail]),
-  );
+  useHardwareBack(isListCovered, onCloseDetail);
 
   return (
     <View className="flex-1 flex-row">

@@ -1,5 +1,7 @@
 import moment from 'moment';
 
+import { foldSearchText } from './foldSearchText';
+
 export type TaskFilter = 'all' | 'overdue' | 'dueToday';
 
 interface SearchableTask {
@@ -8,13 +10,6 @@ interface SearchableTask {
   stepName: string;
   signature: string;
   dueAt?: string;
-}
-
-function foldSearchText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
 }
 
 function matchesFilter({ dueAt }: SearchableTask, filter: TaskFilter, now: number): boolean {

@@ -22,7 +22,7 @@ export type AppStackRoutes = {
 
   Tabs: NavigatorScreenParams<MainTabRoutes> | undefined;
   Form: FormRouteParams;
-  ScanToStart: undefined;
+  Scanner: undefined;
   Outbox: undefined;
   Notifications: undefined;
   InstanceDetail: { instanceId: string };

@@ -13,19 +13,33 @@ interface StackState {
   requestedIds: string[];
   /** The sheet that owns the native modal, until its closing animation ends. */
   presentedId?: string;
+  /** The presented sheet's modal has unmounted, and iOS may still be dismissing it. */
+  isDismissing?: boolean;
 }
 
-interface StackAction {
-  type: 'request' | 'withdraw' | 'release';
-  id: string;
+type StackAction = { type: 'request' | 'withdraw' | 'release'; id: string } | { type: 'finishDismissal' };
+
+const NATIVE_DISMISSAL_MS = 80;
+
+function applyAction(state: StackState, action: StackAction): StackState {
+  switch (action.type) {
+    case 'request':
+      return { ...state, requestedIds: [...state.requestedIds, action.id] };
+    case 'withdraw':
+      return { ...state, requestedIds: state.requestedIds.filter((id) => id !== action.id) };
+    case 'release':
+      return state.presentedId === action.id
+        ? { requestedIds: state.requestedIds, isDismissing: true }
+        : state;
+    case 'finishDismissal':
+      return { ...state, isDismissing: false };
+  }
 }
 
-function reduceStack(state: StackState, { type, id }: StackAction): StackState {
-  let { requestedIds, presentedId } = state;
-  if (type === 'request') requestedIds = [...requestedIds, id];
-  if (type === 'withdraw') requestedIds = requestedIds.filter((otherId) => otherId !== id);
-  if (type === 'release' && presentedId === id) presentedId = undefined;
-  return { requestedIds, presentedId: presentedId ?? requestedIds.at(-1) };
+function reduceStack(previousState: StackState, action: StackAction): StackState {
+  const state = applyAction(previousState, action);
+  const isBusy = state.presentedId !== undefined || state.isDismissing;
+  return isBusy ? state : { ...state, presentedId: state.requestedIds.at(-1) };
 }
 
 const StackStateContext = createContext<StackState>({ requestedIds: [] });
@@ -40,6 +54,13 @@ export const SheetsHiddenContext = createContext(false);
  */
 export function SheetStack({ children }: PropsWithChildren) {
   const [state, dispatch] = useReducer(reduceStack, { requestedIds: [] });
+
+  useEffect(() => {
+    if (!state.isDismissing) return;
+    const timer = setTimeout(() => dispatch({ type: 'finishDismissal' }), NATIVE_DISMISSAL_MS);
+    return () => clearTimeout(timer);
+  }, [state.isDismissing]);
+
   return (
     <StackDispatchContext value={dispatch}>
       <StackStateContext value={state}>{children}</StackStateContext>

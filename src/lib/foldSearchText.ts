@@ -1,0 +1,7 @@
+/** Removes case and accents, for comparing a query with a text. */
+export function foldSearchText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
