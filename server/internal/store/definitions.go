@@ -12,8 +12,8 @@ type DefinitionVersion struct {
 	ID           string
 	DefinitionID string
 	Number       int
-	// Source is the YAML text as it was applied.
-	Source    string
+	// Source is the YAML file as it was applied, in its own encoding.
+	Source    []byte
 	CreatedAt time.Time
 }
 

@@ -4,7 +4,7 @@ CREATE TABLE definition_versions (
     id            TEXT COLLATE "C" NOT NULL PRIMARY KEY,
     definition_id TEXT COLLATE "C" NOT NULL,
     number        INTEGER NOT NULL,
-    source        TEXT NOT NULL,
+    source        BYTEA NOT NULL,
     created_at    TIMESTAMPTZ NOT NULL,
     UNIQUE (definition_id, number)
 );

@@ -4,7 +4,7 @@ CREATE TABLE definition_versions (
     id            TEXT NOT NULL PRIMARY KEY,
     definition_id TEXT NOT NULL,
     number        INTEGER NOT NULL,
-    source        TEXT NOT NULL,
+    source        BLOB NOT NULL,
     created_at    TIMESTAMP NOT NULL,
     UNIQUE (definition_id, number)
 );

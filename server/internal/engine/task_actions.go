@@ -1,0 +1,160 @@
+package engine
+
+import (
+	"context"
+	"slices"
+	"strings"
+
+	"countersign/internal/auth"
+	"countersign/internal/problem"
+	"countersign/internal/store"
+)
+
+// Transfer gives a task to another user.
+type Transfer struct {
+	// ID is the idempotency key.
+	ID     string
+	TaskID string
+	UserID string
+	// Comment is the note of a delegation, or the reason for a reassignment.
+	Comment string
+}
+
+// ClaimTask reserves a group task for caller. The other members still see it.
+func (e *Engine) ClaimTask(ctx context.Context, caller auth.Caller, taskID string) error {
+	return e.setClaimant(ctx, caller, taskID, caller.UserID)
+}
+
+// ReleaseTask returns a task that caller has claimed to its group.
+func (e *Engine) ReleaseTask(ctx context.Context, caller auth.Caller, taskID string) error {
+	return e.setClaimant(ctx, caller, taskID, "")
+}
+
+func (e *Engine) setClaimant(ctx context.Context, caller auth.Caller, taskID, claimantID string) error {
+	return e.write(ctx, caller, func(tx *transaction) error {
+		task, err := tx.lockOwnTask(taskID)
+		if err != nil {
+			return err
+		}
+		if task.Assignee.GetGroupName() == "" {
+			return problem.New(problem.CodeValidationFailed, "Only a group task can be claimed or released.")
+		}
+		task.ClaimedByID = claimantID
+		return tx.q.UpdateTask(task)
+	})
+}
+
+// DelegateTask hands one of caller's tasks to a colleague.
+func (e *Engine) DelegateTask(ctx context.Context, caller auth.Caller, transfer Transfer) error {
+	content := []any{"delegate", transfer.TaskID, transfer.UserID, transfer.Comment}
+	_, err := e.runCommand(ctx, caller, transfer.ID, content, func(tx *transaction) error {
+		task, err := tx.lockOwnTask(transfer.TaskID)
+		if err != nil {
+			return err
+		}
+		if getAbsentUserID(task, caller.UserID) != "" {
+			return problem.New(problem.CodeForbidden, "You hold this task as a substitute, so you cannot pass it on.")
+		}
+		if transfer.UserID == caller.UserID {
+			return newFieldError("userId", "Choose someone other than yourself")
+		}
+		if err := checkComment("note", transfer.Comment, false); err != nil {
+			return err
+		}
+		return tx.transferToUser(task, transfer, store.EntryDelegated)
+	})
+	return err
+}
+
+// ReassignTask moves an open task of an instance that caller owns to another user.
+func (e *Engine) ReassignTask(ctx context.Context, caller auth.Caller, instanceID string, transfer Transfer) error {
+	content := []any{"reassign", instanceID, transfer.TaskID, transfer.UserID, transfer.Comment}
+	_, err := e.runCommand(ctx, caller, transfer.ID, content, func(tx *transaction) error {
+		if err := tx.lockActiveInstance(instanceID, isOwner, "Only the owners of this workflow can reassign a task."); err != nil {
+			return err
+		}
+		task := tx.findOpenTask(transfer.TaskID)
+		if task == nil {
+			return tx.explainMissingTask(transfer.TaskID)
+		}
+		if err := checkComment("reason", transfer.Comment, true); err != nil {
+			return err
+		}
+		return tx.transferToUser(&task.Task, transfer, store.EntryReassigned)
+	})
+	return err
+}
+
+// explainMissingTask returns the refusal for a task that is not among the instance's open tasks.
+func (tx *transaction) explainMissingTask(taskID string) error {
+	task, err := tx.q.GetTask(tx.getViewer(), taskID)
+	if err != nil {
+		return replaceNotFound(err, errTaskNotFound)
+	}
+	if task.InstanceID != tx.instance.ID {
+		return errTaskNotFound
+	}
+	return newTaskClosedError(tx.q, &task.Task)
+}
+
+func (tx *transaction) transferToUser(task *store.Task, transfer Transfer, kind store.EntryKind) error {
+	assignee := store.NewUserAssignee(transfer.UserID)
+	target, err := tx.findAssignment(task, assignee)
+	switch {
+	case err != nil:
+		return err
+	case assignee == task.Assignee:
+		return newFieldError("userId", "This person already has the task")
+	case !target.isEmpty():
+		return tx.transferTask(task, target, kind, strings.TrimSpace(transfer.Comment))
+	case transfer.UserID == "" || !tx.listIneligibleUsers(task)[transfer.UserID]:
+		return newFieldError("userId", messageUnknownPerson)
+	case transfer.UserID == task.ExcludedUserID:
+		return newFieldError("userId", "This person started the request, so they cannot take this step")
+	default:
+		return newFieldError("userId", "This person already takes part in this step")
+	}
+}
+
+func isInitiator(caller auth.Caller, instance *store.Instance) bool {
+	return caller.UserID == instance.InitiatorID
+}
+
+func isOwner(caller auth.Caller, instance *store.Instance) bool {
+	return slices.Contains(caller.Groups, instance.OwnerGroup)
+}
+
+// getOpenTask returns an open task that viewer may answer, or the reason why there is none.
+func getOpenTask(q *store.Queries, viewer store.Viewer, taskID string) (store.Task, error) {
+	task, err := q.GetTask(viewer, taskID)
+	switch {
+	case err != nil:
+		return store.Task{}, replaceNotFound(err, errTaskNotFound)
+	case !task.IsAccessible && task.ClosedByID != viewer.UserID && task.Assignee.GetUserID() != viewer.UserID:
+		return store.Task{}, errTaskNotFound
+	case !task.IsOpen():
+		return store.Task{}, newTaskClosedError(q, &task.Task)
+	}
+	return task.Task, nil
+}
+
+func newTaskClosedError(q *store.Queries, task *store.Task) error {
+	closer, err := q.GetUser(task.ClosedByID)
+	if err != nil {
+		return err
+	}
+	verb := "completed"
+	if task.PathID == "" {
+		verb = "closed"
+	}
+	return problem.Newf(problem.CodeTaskClosed, "%s already %s this task on %s.",
+		closer.DisplayName, verb, task.ClosedAt.Format("2 Jan 2006 at 15:04 MST"))
+}
+
+func newTaskClaimedError(q *store.Queries, task *store.Task) error {
+	claimant, err := q.GetUser(task.ClaimedByID)
+	if err != nil {
+		return err
+	}
+	return problem.Newf(problem.CodeTaskClaimed, "%s has claimed this task. Ask them to release it.", claimant.DisplayName)
+}

@@ -1,0 +1,109 @@
+package store
+
+import (
+	"fmt"
+	"time"
+)
+
+// Viewer is the user whose access a query checks. Now decides which absences apply.
+type Viewer struct {
+	UserID string
+	Now    time.Time
+}
+
+// bind returns the named arguments of taskIsAccessible.
+func (v Viewer) bind() map[string]any {
+	return map[string]any{"user": v.UserID, "now": v.Now}
+}
+
+// buildEligibilityCondition returns the SQL condition that the user in the
+// expression userID may answer the row of tasks: they are not its excluded
+// initiator, and have no part in another task of the same parallel step.
+func buildEligibilityCondition(userID string) string {
+	return fmt.Sprintf(`excluded_user_id <> %[1]s AND (NOT is_parallel OR NOT EXISTS (
+		SELECT 1 FROM tasks AS sibling
+		WHERE sibling.instance_id = tasks.instance_id AND sibling.visit_number = tasks.visit_number AND sibling.id <> tasks.id
+			AND (sibling.assignee = 'user:' || %[1]s OR sibling.claimed_by_id = %[1]s OR sibling.closed_by_id = %[1]s)))`, userID)
+}
+
+// taskIsAccessible is the SQL condition that a Viewer may answer the row of
+// tasks: as its assignee, a member of its group, or its assignee's substitute.
+var taskIsAccessible = `assignee IN (
+		SELECT 'user:' || @user
+		UNION ALL SELECT 'group:' || group_name FROM user_groups WHERE user_id = @user
+		UNION ALL SELECT 'user:' || user_id FROM absences WHERE substitute_id = @user AND starts_at <= @now AND ends_at > @now
+	) AND ` + buildEligibilityCondition("@user")
+
+// ViewedTask is a task with a Viewer's access to it.
+type ViewedTask struct {
+	Task
+	IsAccessible bool
+}
+
+var selectViewedTasks = "SELECT tasks.*, (" + taskIsAccessible + ") AS is_accessible FROM tasks "
+
+// GetTask returns a task, open or closed, or ErrNotFound.
+func (q *Queries) GetTask(viewer Viewer, id string) (ViewedTask, error) {
+	arguments := viewer.bind()
+	arguments["id"] = id
+	var task ViewedTask
+	err := requireAffectedRow(q.db.Raw(selectViewedTasks+"WHERE id = @id", arguments).Scan(&task))
+	return task, err
+}
+
+// ListCurrentStepTasks returns, for each of instanceIDs, the tasks of the step
+// that it is at: the open ones, and the answered ones of a parallel step.
+func (q *Queries) ListCurrentStepTasks(viewer Viewer, instanceIDs ...string) ([]*ViewedTask, error) {
+	arguments := viewer.bind()
+	arguments["instances"] = instanceIDs
+	var tasks []*ViewedTask
+	err := q.db.Raw(selectViewedTasks+`WHERE instance_id IN @instances AND (closed_at IS NULL OR (is_parallel AND EXISTS (
+			SELECT 1 FROM tasks AS sibling
+			WHERE sibling.instance_id = tasks.instance_id AND sibling.visit_number = tasks.visit_number AND sibling.closed_at IS NULL)))
+		ORDER BY id`, arguments).Scan(&tasks).Error
+	return tasks, err
+}
+
+// Candidate is an enabled user whom an Assignee names.
+type Candidate struct {
+	UserID      string
+	DisplayName string
+	// SubstituteID is the enabled user who substitutes for them, or "".
+	SubstituteID string
+}
+
+// ListCandidates returns the enabled users whom assignee names, by name.
+func (q *Queries) ListCandidates(assignee Assignee, now time.Time) ([]Candidate, error) {
+	condition, name := "users.id = ?", assignee.GetUserID()
+	if name == "" {
+		condition, name = "users.id IN (SELECT user_id FROM user_groups WHERE group_name = ?)", assignee.GetGroupName()
+	}
+	var candidates []Candidate
+	err := q.db.Raw(`SELECT users.id AS user_id, users.display_name, COALESCE(substitute.id, '') AS substitute_id FROM users
+		LEFT JOIN absences ON absences.user_id = users.id AND starts_at <= ? AND ends_at > ?
+		LEFT JOIN users AS substitute ON substitute.id = absences.substitute_id AND NOT substitute.disabled
+		WHERE NOT users.disabled AND `+condition+` ORDER BY users.display_name, users.id`, now, now, name).Scan(&candidates).Error
+	return candidates, err
+}
+
+// selectEligibleMembers selects the enabled members who may answer the row of tasks, if it is a group task.
+var selectEligibleMembers = `SELECT 1 FROM user_groups JOIN users ON users.id = user_groups.user_id
+	WHERE assignee LIKE 'group:%' AND group_name = substr(assignee, length('group:') + 1) AND NOT disabled AND ` +
+	buildEligibilityCondition("users.id")
+
+// ListOrphanedTaskIDs returns the open tasks that no enabled user holds.
+func (q *Queries) ListOrphanedTaskIDs() ([]string, error) {
+	var ids []string
+	err := q.db.Raw(`SELECT id FROM tasks WHERE closed_at IS NULL AND NOT EXISTS (` + selectEligibleMembers + `) AND NOT EXISTS (
+		SELECT 1 FROM users
+		WHERE assignee LIKE 'user:%' AND users.id = substr(assignee, length('user:') + 1) AND NOT disabled
+			AND (required_group = '' OR required_group IN (SELECT group_name FROM user_groups WHERE user_id = users.id)))`).
+		Scan(&ids).Error
+	return ids, err
+}
+
+// ReleaseInvalidClaims returns to its group each open task whose claimant may no longer answer it.
+func (q *Queries) ReleaseInvalidClaims() error {
+	return q.db.Exec(`UPDATE tasks SET claimed_by_id = '' WHERE closed_at IS NULL AND claimed_by_id <> ''
+		AND NOT EXISTS (` + selectEligibleMembers + ` AND users.id = claimed_by_id)`).Error
+}
