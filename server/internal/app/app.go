@@ -11,7 +11,10 @@ import (
 
 	"countersign/internal/auth"
 	"countersign/internal/config"
+	"countersign/internal/delivery"
 	"countersign/internal/httpapi"
+	"countersign/internal/mail"
+	"countersign/internal/notification"
 	"countersign/internal/store"
 	"countersign/internal/user"
 )
@@ -25,14 +28,24 @@ type Options struct {
 	PasswordCost int
 	// AllowRedirectURI, if set, admits OAuth redirect URIs besides the app's.
 	AllowRedirectURI func(uri string) bool
+	// MailSender, if set, sends the mail when Config has no SMTP URL.
+	MailSender mail.Sender
+	// JobPollInterval and HeartbeatInterval select their defaults when zero.
+	JobPollInterval   time.Duration
+	HeartbeatInterval time.Duration
 }
 
 // App holds the open database and the services on it.
 type App struct {
 	Options
-	Store *store.Store
-	Auth  *auth.Service
-	Users *user.Service
+	Store  *store.Store
+	Auth   *auth.Service
+	Users  *user.Service
+	Feed   *notification.Feed
+	Hub    *notification.Hub
+	Outbox *delivery.Outbox
+
+	background
 }
 
 // Open migrates the database and builds the services. It starts no background work and opens no
@@ -65,7 +78,9 @@ func (a *App) buildServices() error {
 		AllowRedirectURI: a.AllowRedirectURI,
 	})
 	a.Users = &user.Service{Store: a.Store}
-	return nil
+	a.Feed = notification.NewFeed(a.Store, a.Now)
+	a.Hub = notification.NewHub()
+	return a.buildBackground()
 }
 
 // NewHandler returns the HTTP handler of the API and the pages.
@@ -75,14 +90,13 @@ func (a *App) NewHandler() (http.Handler, error) {
 		Logger: a.Logger,
 		Auth:   a.Auth,
 		Users:  a.Users,
-	})
-}
+		Feed:   a.Feed,
+		Hub:    a.Hub,
 
-// RunBackground runs the background work of a serving process. It returns when ctx is cancelled
-// and that work has stopped.
-func (a *App) RunBackground(ctx context.Context) error {
-	<-ctx.Done()
-	return nil
+		PingDatabase:      a.Store.Ping,
+		ObserveRequest:    a.observeRequest,
+		HeartbeatInterval: a.HeartbeatInterval,
+	})
 }
 
 // Close releases the database.

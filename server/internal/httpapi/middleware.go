@@ -49,6 +49,14 @@ func logRequests(logger *slog.Logger) gin.HandlerFunc {
 	}
 }
 
+func observeRequests(dependencies Dependencies) gin.HandlerFunc {
+	return func(c *gin.Context) {
+		startedAt := time.Now()
+		c.Next()
+		dependencies.ObserveRequest(c.Request.Method, c.FullPath(), c.Writer.Status(), time.Since(startedAt))
+	}
+}
+
 func setSecurityHeaders(settings config.Config) gin.HandlerFunc {
 	usesTLS := strings.HasPrefix(settings.BaseURL(), "https://")
 	return func(c *gin.Context) {

@@ -68,6 +68,8 @@ func prepareErrorResponse(c *gin.Context, err error) (refusal *problem.Error, st
 		refusal = problem.Newf(problem.CodeTooLarge, "This is too large to send: the limit is %d MB.", tooLarge.Limit/megabyte)
 	} else if !isRefusal {
 		refusal = errInternal
+	}
+	if statusByCode[refusal.Code] >= http.StatusInternalServerError {
 		_ = c.Error(err)
 	}
 	if refusal.RetryAfter > 0 {

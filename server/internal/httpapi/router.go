@@ -2,10 +2,12 @@
 package httpapi
 
 import (
+	"context"
 	"fmt"
 	"log/slog"
 	"net/http"
 	"strings"
+	"time"
 
 	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
@@ -13,6 +15,7 @@ import (
 	"countersign/internal/auth"
 	"countersign/internal/config"
 	"countersign/internal/httpapi/api"
+	"countersign/internal/notification"
 	"countersign/internal/problem"
 	"countersign/internal/user"
 )
@@ -27,6 +30,14 @@ type Dependencies struct {
 	Logger *slog.Logger
 	Auth   *auth.Service
 	Users  *user.Service
+	Feed   *notification.Feed
+	Hub    *notification.Hub
+
+	PingDatabase func(ctx context.Context) error
+	// ObserveRequest receives the route template, which is empty if no route matched.
+	ObserveRequest func(method, route string, status int, duration time.Duration)
+	// HeartbeatInterval applies to /events. Zero selects the default.
+	HeartbeatInterval time.Duration
 }
 
 // handlers implements api.StrictServerInterface, with one file for each area of the API.
@@ -61,6 +72,7 @@ func NewHandler(dependencies Dependencies) (http.Handler, error) {
 		ErrorHandler: func(c *gin.Context, err error, _ int) { writeRequestError(c, err) },
 	})
 	h.registerPages(router)
+	router.GET("/events", h.streamEvents)
 	return stripBasePath(dependencies.Config.BasePath(), router), nil
 }
 
@@ -74,6 +86,7 @@ func newRouter(dependencies Dependencies) (*gin.Engine, error) {
 	}
 	router.Use(
 		logRequests(dependencies.Logger),
+		observeRequests(dependencies),
 		setSecurityHeaders(dependencies.Config),
 		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes), gzip.WithCustomShouldCompressFn(shouldCompress)),
 		recoverFromPanics,

@@ -1,0 +1,23 @@
+-- +goose Up
+-- The outbox of mail and webhooks. A row is deleted when its delivery succeeds or is abandoned.
+CREATE TABLE deliveries (
+    id              TEXT COLLATE "C" NOT NULL PRIMARY KEY,
+    kind            TEXT COLLATE "C" NOT NULL,
+    source_id       TEXT COLLATE "C" NOT NULL,
+    endpoint_id     TEXT COLLATE "C" NOT NULL,
+    payload         TEXT NOT NULL,
+    attempt_count   INTEGER NOT NULL,
+    next_attempt_at TIMESTAMPTZ NOT NULL,
+    UNIQUE (kind, source_id, endpoint_id)
+);
+CREATE INDEX deliveries_by_next_attempt ON deliveries (kind, next_attempt_at);
+
+CREATE INDEX notifications_with_pending_mail ON notifications (id) WHERE mail_pending;
+
+CREATE TABLE push_registrations (
+    session_id    TEXT COLLATE "C" NOT NULL PRIMARY KEY REFERENCES sessions (id) ON DELETE CASCADE,
+    user_id       TEXT COLLATE "C" NOT NULL,
+    device_id     TEXT NOT NULL,
+    registered_at TIMESTAMPTZ NOT NULL
+);
+CREATE INDEX push_registrations_by_user ON push_registrations (user_id);
