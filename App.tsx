@@ -3,7 +3,10 @@ import './global.css';
 import { DataProvider, useAppSelector } from './context/DataContext';
 import { ServicesProvider } from './context/ServicesContext';
 import { UiProviders } from './src/components';
+import { CrashBoundary } from './src/components/identity/CrashBoundary';
+import { ToastHost } from './src/components/ToastHost';
 import { AppNavigator } from './src/navigation/AppNavigator';
+import { IdentityGate } from './src/screens/identity/IdentityGate';
 import type { AppServices } from './src/services/AppServices';
 import { selectThemePreference } from './src/store/app/settingsSlice';
 import { useAppFonts } from './src/theme';
@@ -12,7 +15,12 @@ function ThemedApp() {
   const preference = useAppSelector(selectThemePreference);
   return (
     <UiProviders preference={preference}>
-      <AppNavigator />
+      <IdentityGate>
+        {/* Toasts draw below the lock. */}
+        <ToastHost>
+          <AppNavigator />
+        </ToastHost>
+      </IdentityGate>
     </UiProviders>
   );
 }
@@ -21,7 +29,9 @@ export function App({ services }: { services: AppServices }) {
   const areFontsReady = useAppFonts();
   return (
     <ServicesProvider services={services}>
-      <DataProvider>{areFontsReady && <ThemedApp />}</DataProvider>
+      <CrashBoundary crashReports={services.crashReports}>
+        <DataProvider>{areFontsReady && <ThemedApp />}</DataProvider>
+      </CrashBoundary>
     </ServicesProvider>
   );
 }

@@ -1,8 +1,5 @@
-import {
-  type AuthorizationCode,
-  type AuthorizationRequest,
-  OAUTH_CLIENT_ID,
-} from '../../src/services/AuthorizationService';
+import { OAUTH_CLIENT_ID } from '../../src/api/auth/auth.api';
+import type { AuthorizationCode, AuthorizationRequest } from '../../src/services/AuthorizationService';
 
 function encodeBase64Url(bytes: Uint8Array): string {
   return btoa(String.fromCharCode(...bytes))

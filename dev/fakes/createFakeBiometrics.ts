@@ -12,6 +12,7 @@ export type PromptOutcome = 'passed' | BiometricRejection;
 
 export interface FakeBiometrics extends BiometricsService {
   rows: RowStore;
+  getCurrentCapability(): BiometricCapability;
   setCapability(changes: Partial<BiometricCapability>): void;
   /** Sets the outcomes of the next prompts. A prompt with no queued outcome passes. */
   queueOutcomes(...outcomes: PromptOutcome[]): void;
@@ -35,6 +36,7 @@ export function createFakeBiometrics(rows: RowStore = new Map()): FakeBiometrics
 
   return {
     rows,
+    getCurrentCapability: () => capability,
     setCapability(changes) {
       capability = { ...capability, ...changes };
       if (capability.status === 'notEnrolled') rows.delete(ITEM_KEY);

@@ -13,6 +13,7 @@ import { createFakeLinks } from './createFakeLinks';
 import { createFakeLocation } from './createFakeLocation';
 import { createFakeNetwork } from './createFakeNetwork';
 import { createFakeDocumentPicker, createFakePhotos } from './createFakePickers';
+import { createFakeScreenPrivacy } from './createFakeScreenPrivacy';
 import { createFakeSecureStorage, createFakeStorage, type RowStore } from './createFakeStorage';
 import { createFakeSystemSettings } from './createFakeSystemSettings';
 
@@ -40,6 +41,7 @@ export function createFakeServices({ openRowStore = () => new Map() }: FakeServi
     location: createFakeLocation(),
     network: createFakeNetwork(),
     photos: createFakePhotos(),
+    screenPrivacy: createFakeScreenPrivacy(),
     secureStorage: createFakeSecureStorage(openRowStore('secure')),
     storage: createFakeStorage(openRowStore('storage')),
     systemSettings: createFakeSystemSettings(),

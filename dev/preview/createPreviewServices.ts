@@ -1,5 +1,6 @@
 import { createFakeServices } from '../fakes/createFakeServices';
 import type { RowStore } from '../fakes/createFakeStorage';
+import { createPopupAuthorization } from './createPopupAuthorization';
 
 /** Rows in localStorage, so that reloading the page restarts the app on the same device. */
 function openBrowserRowStore(name: string): RowStore {
@@ -24,7 +25,7 @@ export function createPreviewServices() {
   window.addEventListener('offline', () => services.network.setConnected(false));
   window.addEventListener('online', () => services.network.setConnected(true));
 
-  return services;
+  return { ...services, authorization: createPopupAuthorization() };
 }
 
 export type PreviewServices = ReturnType<typeof createPreviewServices>;

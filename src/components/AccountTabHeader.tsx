@@ -3,6 +3,7 @@ import { Pressable } from 'react-native';
 
 import { useAppSelector } from '../../context/DataContext';
 import { selectActiveConnection } from '../store/app/connectionsSlice';
+import { ConnectionSwitcher } from './identity/ConnectionSwitcher';
 import { InitialsAvatar } from './InitialsAvatar';
 import { TabHeader } from './TabHeader';
 
@@ -13,6 +14,7 @@ export function AccountTabHeader({ title }: { title: string }) {
   return (
     <TabHeader
       title={title}
+      switcher={<ConnectionSwitcher />}
       actions={
         <>
           <Pressable

@@ -1,14 +1,21 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useActiveAccount } from '../../context/AccountContext';
 import { useAppSelector } from '../../context/DataContext';
+import { AddConnectionScreen } from '../screens/identity/AddConnectionScreen';
+import { ConnectionsScreen } from '../screens/identity/ConnectionsScreen';
+import { EditConnectionScreen } from '../screens/identity/EditConnectionScreen';
+import { SignInScreen } from '../screens/identity/SignInScreen';
+import { PasswordScreen } from '../screens/settings/PasswordScreen';
+import { SignedInDevicesScreen } from '../screens/settings/SignedInDevicesScreen';
 import { selectActiveConnection } from '../store/app/connectionsSlice';
 import { useNavigationTheme } from '../theme';
 import { MainTabs } from './MainTabs';
 import type { AppStackRoutes } from './types';
+import { useSetupLinks } from './useSetupLinks';
 
 const Stack = createNativeStackNavigator<AppStackRoutes>();
 
@@ -18,10 +25,17 @@ export function AppNavigator() {
   const isMotionReduced = useReducedMotion();
   const account = useActiveAccount();
   const connection = useAppSelector(selectActiveConnection);
+  const navigationRef = useNavigationContainerRef<AppStackRoutes>();
+  useSetupLinks(navigationRef);
 
   return (
     // The key discards the navigation state, and every screen's data, when the account changes.
-    <NavigationContainer key={account?.id ?? connection?.id} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      key={account?.id ?? connection?.id}
+      ref={navigationRef}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
@@ -29,8 +43,14 @@ export function AppNavigator() {
         {account && (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={MainTabs} />
+            <Stack.Screen name="SignedInDevices" component={SignedInDevicesScreen} />
+            <Stack.Screen name="Password" component={PasswordScreen} />
           </Stack.Group>
         )}
+        {!account && connection && <Stack.Screen name="SignIn" component={SignInScreen} />}
+        <Stack.Screen name="Connections" component={ConnectionsScreen} />
+        <Stack.Screen name="AddConnection" component={AddConnectionScreen} />
+        <Stack.Screen name="EditConnection" component={EditConnectionScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

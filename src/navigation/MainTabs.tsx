@@ -4,6 +4,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { useIsTabletWidth } from '../hooks/useIsTabletWidth';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { StartScreen } from '../screens/start/StartScreen';
 import { MainTabBar } from './MainTabBar';
 import type { MainTabRoutes } from './types';
@@ -27,6 +28,7 @@ export function MainTabs() {
     >
       <Tab.Screen name="Inbox" component={InboxScreen} />
       <Tab.Screen name="Start" component={StartScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -18,7 +18,7 @@ export type AppStackRoutes = {
   Connections: undefined;
   AddConnection: { serverUrl?: string } | undefined;
   EditConnection: { connectionId: string };
-  SignIn: { connectionId: string };
+  SignIn: undefined;
 
   Tabs: NavigatorScreenParams<MainTabRoutes> | undefined;
   Form: FormRouteParams;

@@ -14,6 +14,7 @@ import type { LinkService } from './LinkService';
 import type { LocationService } from './LocationService';
 import type { NetworkService } from './NetworkService';
 import type { PhotoService } from './PhotoService';
+import type { ScreenPrivacyService } from './ScreenPrivacyService';
 import type { SecureStorageService } from './SecureStorageService';
 import type { StorageService } from './StorageService';
 import type { SystemSettingsService } from './SystemSettingsService';
@@ -36,6 +37,7 @@ export interface AppServices {
   location: LocationService;
   network: NetworkService;
   photos: PhotoService;
+  screenPrivacy: ScreenPrivacyService;
   secureStorage: SecureStorageService;
   storage: StorageService;
   systemSettings: SystemSettingsService;

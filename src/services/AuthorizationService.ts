@@ -1,5 +1,3 @@
-export const OAUTH_CLIENT_ID = 'countersign-app';
-
 export interface AuthorizationRequest {
   serverUrl: string;
   /** Prefills the email address on the sign-in page. */

@@ -6,6 +6,7 @@ import { AppRegistry } from 'react-native';
 import type { PreviewServices } from '../createPreviewServices';
 import { DeviceControls } from './DeviceControls';
 import { FaultControls } from './FaultControls';
+import { IdentityControls } from './IdentityControls';
 
 function DevPanel({ services }: { services: PreviewServices }) {
   const [isOpen, setIsOpen] = useState(false);
@@ -18,6 +19,7 @@ function DevPanel({ services }: { services: PreviewServices }) {
         <div>
           <FaultControls />
           <DeviceControls services={services} />
+          <IdentityControls services={services} />
         </div>
       )}
     </aside>

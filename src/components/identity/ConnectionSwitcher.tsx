@@ -53,8 +53,7 @@ export function ConnectionSwitcher() {
         role="button"
         aria-label={`Switch connection, current: ${activeConnection.name}`}
         onPress={() => setIsOpen(true)}
-        // The touch target extends over the title below.
-        className="-mb-5 min-h-touch max-w-full flex-row items-center gap-1 pb-5 pt-2 active:opacity-60"
+        className="-mb-1.5 min-h-touch max-w-full flex-row items-center gap-1 pt-6 active:opacity-60"
       >
         <AppText
           variant="label"

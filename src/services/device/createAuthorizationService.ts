@@ -1,6 +1,7 @@
 import { AuthRequest } from 'expo-auth-session';
 
-import { type AuthorizationService, OAUTH_CLIENT_ID } from '../AuthorizationService';
+import { OAUTH_CLIENT_ID } from '../../api/auth/auth.api';
+import type { AuthorizationService } from '../AuthorizationService';
 
 const REDIRECT_URI = 'app.countersign://auth/callback';
 

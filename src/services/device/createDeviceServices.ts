@@ -15,6 +15,7 @@ import { createLinkService } from './createLinkService';
 import { createLocationService } from './createLocationService';
 import { createNetworkService } from './createNetworkService';
 import { createPhotoService } from './createPhotoService';
+import { createScreenPrivacyService } from './createScreenPrivacyService';
 import { createSecureStorageService } from './createSecureStorageService';
 import { createStorageService } from './createStorageService';
 import { createSystemSettingsService } from './createSystemSettingsService';
@@ -37,6 +38,7 @@ export function createDeviceServices(): AppServices {
     location: createLocationService(),
     network: createNetworkService(),
     photos: createPhotoService(),
+    screenPrivacy: createScreenPrivacyService(),
     secureStorage: createSecureStorageService(),
     storage: createStorageService(),
     systemSettings: createSystemSettingsService(),

@@ -8,6 +8,8 @@ export interface Connection {
   serverVersion: string;
   createdAt: string;
   biometricEnabled: boolean;
+  /** Whether the biometric-bound item holds a key that the current session accepts. */
+  hasBiometricKey?: boolean;
   isSignedIn: boolean;
   /** The user who is signed in, or who was signed in last. */
   userId?: string;
