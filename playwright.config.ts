@@ -6,6 +6,10 @@ const chromiumPath =
   process.env.CHROMIUM_PATH ??
   execSync('command -v chromium || command -v chromium-browser').toString().trim();
 
+// PREVIEW_URL points the tests at a preview that is already running, in place of the exported one.
+const previewPort = process.env.E2E_PORT ?? '8093';
+const previewUrl = process.env.PREVIEW_URL ?? `http://localhost:${previewPort}`;
+
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './dev/testing/buildDevServer.js',
@@ -13,7 +17,14 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   forbidOnly: true,
   reporter: 'list',
+  webServer: {
+    command: `npx expo serve dev --port ${previewPort}`,
+    url: previewUrl,
+    reuseExistingServer: process.env.PREVIEW_URL !== undefined,
+    env: { EXPO_OFFLINE: '1' },
+  },
   use: {
+    baseURL: previewUrl,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     actionTimeout: 20_000,

@@ -20,3 +20,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
   };
 });
+
+// react-native-modal and react-native-toast-notifications use two deprecated React Native exports.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!/^(InteractionManager|SafeAreaView) has been deprecated/.test(message)) printWarning(message, ...details);
+};
