@@ -99,7 +99,9 @@ func (v validator) validateScanRule() {
 
 func (v validator) validateReport(report *Report) {
 	for _, key := range report.Columns {
-		if !slices.Contains(instanceColumns, key) {
+		if key == "instanceId" {
+			v.addError(report.position.getLine("columns"), "column key %q is reserved for the id of a row's instance", key)
+		} else if !slices.Contains(instanceColumns, key) {
 			v.resolveField(report.position.getLine("columns"), "a column of report "+report.ID, key)
 		}
 	}
