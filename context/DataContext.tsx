@@ -31,6 +31,10 @@ export function DataProvider({ children }: { children: ReactNode }) {
     };
   }, [services]);
 
+  useEffect(() => {
+    void runtime?.synchronize();
+  }, [runtime]);
+
   if (error) throw error;
   if (!runtime) return null;
   return (

@@ -9,6 +9,8 @@ import { selectPrefetchedTasks } from '../store/cache/prefetchSlice';
 import { type CachedList, useCachedList } from './useCachedList';
 import { type CachedResource, useCachedResource, usePrefetchedFallback } from './useCachedResource';
 
+export const getTaskKey = (taskId: string) => `tasks/detail/${taskId}`;
+
 const getListKey = (filter: TaskFilter, query: string) => `${TASK_LIST_KEY_PREFIX}${filter}/${query}`;
 
 /** Lists the Inbox. Offline it lists, filters and searches the prefetched tasks. */
@@ -55,7 +57,7 @@ export function useTaskList({
 
 /** Returns a task with its form, from the prefetch when it has never been opened. */
 export function useTask(taskId: string): CachedResource<TaskDetail> {
-  const resource = useCachedResource(`tasks/detail/${taskId}`, (client) => getTask(client, taskId));
+  const resource = useCachedResource(getTaskKey(taskId), (client) => getTask(client, taskId));
   const prefetchedTask = useAccountSelector((state) =>
     selectPrefetchedTasks(state)?.find(({ id }) => id === taskId),
   );

@@ -4,7 +4,7 @@ export interface SocketHandlers {
   onOpen(): void;
   onMessage(text: string): void;
   /** Called once, after a failed connection attempt too. */
-  onClose(): void;
+  onClose(code: number): void;
 }
 
 export interface TextSocket {

@@ -7,6 +7,6 @@ export function openTextSocket(url: string, handlers: SocketHandlers): TextSocke
   socket.onmessage = (event) => handlers.onMessage(String(event.data));
   // A close event follows every error event.
   socket.onerror = () => undefined;
-  socket.onclose = () => handlers.onClose();
+  socket.onclose = (event) => handlers.onClose(event.code);
   return { send: (text) => socket.send(text), close: () => socket.close() };
 }

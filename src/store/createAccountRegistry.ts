@@ -1,6 +1,5 @@
 import { getProfile } from '../api/account/account.api';
-import type { TokenGrant } from '../api/api.types';
-import type { ApiError } from '../api/ApiError';
+import type { NotificationItem, TokenGrant } from '../api/api.types';
 import { revokeSession } from '../api/auth/auth.api';
 import { type ApiClient, createApiClient } from '../api/createApiClient';
 import { type SessionTokens, toSessionTokens } from '../api/createSession';
@@ -59,7 +58,7 @@ export interface AccountRegistryOptions {
   onSignedIn(account: Account): void;
   /** Makes the last requests of a session, before it is revoked. */
   beforeRevoke(connectionId: string, client: ApiClient): Promise<void>;
-  onRequestFailed(connectionId: string, error: ApiError): void;
+  announce(connectionId: string, notification: NotificationItem): Promise<void>;
 }
 
 export function createAccountRegistry(options: AccountRegistryOptions): AccountRegistry {
@@ -95,7 +94,7 @@ export function createAccountRegistry(options: AccountRegistryOptions): AccountR
       serverUrl,
       services,
       onSessionExpired: () => void runExclusively(() => endSession(account)),
-      onRequestFailed: (error) => options.onRequestFailed(connectionId, error),
+      announce: (notification) => options.announce(connectionId, notification),
     });
     accounts.set(connectionId, account);
     return account;

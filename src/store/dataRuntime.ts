@@ -1,6 +1,7 @@
 import type { AppServices } from '../services/AppServices';
 import { type AppStore, createAppStore } from './app/createAppStore';
 import { type AccountRegistry, createAccountRegistry } from './createAccountRegistry';
+import { createPushController, type PushController } from './live/createPushController';
 import { createPersistence, type Persistence } from './persistence/createPersistence';
 
 /** The stores and accounts of the process. */
@@ -8,6 +9,9 @@ export interface DataRuntime {
   appStore: AppStore;
   appPersistence: Persistence;
   registry: AccountRegistry;
+  pushController: PushController;
+  /** Synchronizes every signed-in connection. It never rejects. */
+  synchronize(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -34,30 +38,36 @@ async function openRuntime(services: AppServices): Promise<DataRuntime> {
     throw new Error('The stored connections and settings cannot be read');
   }
 
-  const registry = createAccountRegistry({
+  const pushController = createPushController({ services, appStore, listAccounts: () => registry.listAccounts() });
+  const registry: AccountRegistry = createAccountRegistry({
     services,
     appStore,
-    onSignedIn: (account) => void account.synchronize(),
-    beforeRevoke: async () => undefined,
-    onRequestFailed: () => undefined,
+    onSignedIn: (account) => void Promise.all([account.synchronize(), pushController.reconcile()]),
+    beforeRevoke: pushController.unregister,
+    announce: pushController.announce,
   });
   await registry.openAll();
 
-  function synchronizeAll(): void {
-    if (!network.isConnected()) return;
-    registry.listAccounts().forEach((account) => void account.synchronize());
+  async function synchronize(): Promise<void> {
+    await Promise.all([pushController.reconcile(), ...registry.listAccounts().map((account) => account.synchronize())]);
+  }
+
+  function suspend(): void {
+    registry.listAccounts().forEach((account) => account.suspend());
   }
 
   const subscriptions = [
     appPersistence.flushOnChange(() => true),
-    network.onChange(synchronizeAll),
+    network.onChange((isConnected) => (isConnected ? void synchronize() : suspend())),
     lifecycle.onChange((state) => {
-      if (state === 'active') synchronizeAll();
+      if (state === 'active') void synchronize();
+      if (state === 'background') suspend();
     }),
   ];
-  synchronizeAll();
 
   return {
+    pushController,
+    synchronize,
     appStore,
     appPersistence,
     registry,
@@ -94,4 +104,14 @@ export function leaseDataRuntime(services: AppServices): RuntimeLease {
       await shared.closing;
     },
   };
+}
+
+/** The background task: sends queued work and raises the notifications that have arrived. */
+export async function runBackgroundSync(services: AppServices): Promise<void> {
+  const lease = leaseDataRuntime(services);
+  try {
+    await (await lease.runtime).synchronize();
+  } finally {
+    await lease.release();
+  }
 }

@@ -2,6 +2,7 @@ import { combineReducers, configureStore } from '@reduxjs/toolkit';
 
 import { CACHE_FORMAT, cacheSlice } from '../cache/cacheSlice';
 import { PREFETCH_FORMAT, prefetchSlice } from '../cache/prefetchSlice';
+import { FEED_FORMAT, feedSlice } from '../live/feedSlice';
 import type { Persistence } from '../persistence/createPersistence';
 import { CACHE_SEGMENT, WORK_KEY_SUFFIX } from '../persistence/storageKeys';
 import { MIDDLEWARE_OPTIONS } from '../persistence/storeOptions';
@@ -15,6 +16,7 @@ export function createAccountStore(accountPath: string, persistence: Persistence
     work: persistence.persist(accountPath + WORK_KEY_SUFFIX, WORK_FORMAT, workSlice.reducer),
     cache: persistence.persist(`${cachePath}/responses`, CACHE_FORMAT, cacheSlice.reducer),
     prefetch: persistence.persist(`${cachePath}/prefetch`, PREFETCH_FORMAT, prefetchSlice.reducer),
+    feed: persistence.persist(`${cachePath}/feed`, FEED_FORMAT, feedSlice.reducer),
     status: statusSlice.reducer,
   });
   return configureStore({

@@ -1,3 +1,4 @@
+import type { NotificationItem } from '../../api/api.types';
 import { ApiError } from '../../api/ApiError';
 import { refreshTokens } from '../../api/auth/auth.api';
 import { type ApiClient, createApiClient } from '../../api/createApiClient';
@@ -6,6 +7,7 @@ import type { AppServices } from '../../services/AppServices';
 import type { FileDownloadOptions, StoredFile } from '../../services/FileService';
 import { createPrefetcher, type Prefetcher } from '../cache/createPrefetcher';
 import { createResponseCache, type ResponseCache } from '../cache/createResponseCache';
+import { type AccountSync, createAccountSync } from '../live/createAccountSync';
 import { createPersistence, type Persistence } from '../persistence/createPersistence';
 import { CACHE_SEGMENT, getAccountPath } from '../persistence/storageKeys';
 import { createDrafts, type Drafts } from '../work/createDrafts';
@@ -16,7 +18,7 @@ import { loadSessionTokens, saveSessionTokens, type SessionOwner } from './sessi
 import { reachabilityChanged } from './statusSlice';
 
 /** Everything that belongs to one user on one connection. */
-export interface Account extends SessionOwner {
+export interface Account extends SessionOwner, AccountSync {
   id: string;
   serverUrl: string;
   client: ApiClient;
@@ -37,25 +39,21 @@ export interface Account extends SessionOwner {
     path: string,
     options?: Omit<FileDownloadOptions, 'headers'>,
   ): Promise<StoredFile>;
-  /** Reloads what a change to a task or instance can affect. */
-  refreshWorkflowData(): void;
-  /** Sends the outbox and reloads everything. It never rejects. */
-  synchronize(): Promise<void>;
   /** Stops sending, and writes pending changes. */
   close(): Promise<void>;
 }
 
 export interface AccountOptions extends SessionOwner {
   serverUrl: string;
-  services: Pick<AppServices, 'files' | 'lifecycle' | 'network' | 'secureStorage' | 'storage'>;
+  services: Pick<AppServices, 'crashReports' | 'files' | 'lifecycle' | 'network' | 'secureStorage' | 'storage'>;
   onSessionExpired(): void;
-  onRequestFailed(error: ApiError): void;
+  announce(notification: NotificationItem): Promise<void>;
 }
 
 /** Reads an account from storage. It makes no request until `synchronize` is called. */
 export async function openAccount(options: AccountOptions): Promise<Account> {
   const { connectionId, userId, serverUrl, services } = options;
-  const { files, lifecycle, network, secureStorage, storage } = services;
+  const { crashReports, files, lifecycle, network, secureStorage, storage } = services;
   const { isConnected } = network;
   const directory = getAccountPath(connectionId, userId);
   const persistence = createPersistence(storage);
@@ -63,9 +61,12 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
 
   function recordOutcome(error?: ApiError): void {
     const isReachable = error?.kind !== 'network';
-    if (store.getState().status.isServerReachable !== isReachable)
-      store.dispatch(reachabilityChanged(isReachable));
-    if (error?.kind === 'network' || error?.kind === 'server') options.onRequestFailed(error);
+    const hasChanged = store.getState().status.isServerReachable !== isReachable;
+    if (hasChanged) store.dispatch(reachabilityChanged(isReachable));
+    // An outage is reported once, not once for each request.
+    if (error?.kind === 'server' || (error?.kind === 'network' && hasChanged)) {
+      crashReports.reportNetworkFailure({ connectionId, kind: error.kind, status: error.status });
+    }
   }
 
   const clientOptions = { serverUrl, isConnected, onSettled: recordOutcome };
@@ -80,11 +81,15 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
   const cache = createResponseCache(store);
   const prefetcher = createPrefetcher(store, client);
 
-  function refreshWorkflowData(): void {
-    ['tasks/', 'instances/', 'reports/'].forEach((keyPrefix) => cache.invalidate(keyPrefix));
-    // The previous prefetch stays usable, and `recordOutcome` has seen the failure.
-    prefetcher.syncTasks().catch(() => undefined);
-  }
+  const sync = createAccountSync({
+    ...options,
+    client,
+    session,
+    store,
+    cache,
+    prefetcher,
+    sendOutbox: () => outbox.sendNow(),
+  });
 
   const drafts = createDrafts({
     store,
@@ -93,13 +98,13 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     flush: persistence.flush,
     isStorageCurrent: () => persistence.getFailure() === null,
   });
-  const outbox = createOutbox({
+  const outbox: Outbox = createOutbox({
     store,
     client,
     files,
     drafts,
     isConnected,
-    onSent: refreshWorkflowData,
+    onSent: sync.refreshWorkflowData,
     onFailed: (_item, error) => {
       if (error.kind === 'refused') cache.invalidate();
     },
@@ -115,6 +120,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
   ];
 
   return {
+    ...sync,
     id: `${connectionId}/${userId}`,
     connectionId,
     userId,
@@ -129,7 +135,6 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     outbox,
     directory,
     cacheDirectory: directory + CACHE_SEGMENT,
-    refreshWorkflowData,
     async downloadFile(urlPath, path, downloadOptions) {
       if (!isConnected()) throw new ApiError('network');
       const headers = { Authorization: `Bearer ${await session.getUnexpiredAccessToken()}` };
@@ -137,11 +142,8 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
         throw new ApiError('server', { message: 'The file could not be downloaded. Try again.' });
       });
     },
-    async synchronize() {
-      cache.invalidate();
-      await Promise.allSettled([outbox.sendNow(), prefetcher.syncTasks(), prefetcher.syncDefinitions()]);
-    },
     async close() {
+      sync.suspend();
       outbox.stop();
       subscriptions.forEach((unsubscribe) => unsubscribe());
       await Promise.all([session.close(), persistence.close()]);

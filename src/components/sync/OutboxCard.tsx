@@ -1,0 +1,130 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+import { useAccountSelector } from '../../../context/AccountContext';
+import { useHasNetwork } from '../../hooks/useIsOffline';
+import { formatTimeFromNow, formatTimestamp } from '../../lib/dates';
+import type { OutboxItem } from '../../store/work/work.types';
+import { listSubmittedAttachments } from '../../store/work/workSelectors';
+import { AppButton } from '../AppButton';
+import { AppText } from '../AppText';
+import { NoticeBanner } from '../NoticeBanner';
+import { StepProgress } from '../StepProgress';
+import { SurfaceCard } from '../SurfaceCard';
+import { StatusBadge } from '../ToneBadge';
+
+export interface OutboxActions {
+  onRetry(item: OutboxItem): void;
+  onConfirmAgain(item: OutboxItem): void;
+  onOpenDraft(item: OutboxItem): void;
+  onDiscard(item: OutboxItem): void;
+}
+
+type OutboxCardProps = OutboxActions & { item: OutboxItem };
+
+function StatusText({ children }: { children: string }) {
+  return (
+    <AppText variant="secondary" color="textMuted">
+      {children}
+    </AppText>
+  );
+}
+
+function RetryCountdown({ nextAttemptAt }: { nextAttemptAt: number }) {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), 1000);
+    return () => clearInterval(timer);
+  }, []);
+
+  const seconds = Math.max(Math.ceil((nextAttemptAt - now) / 1000), 1);
+  const delay = seconds < 60 ? `in ${seconds} ${seconds === 1 ? 'second' : 'seconds'}` : formatTimeFromNow(nextAttemptAt, now);
+  return <StatusText>{`Next try ${delay}`}</StatusText>;
+}
+
+function QueuedStatus({ item }: { item: OutboxItem }) {
+  if (!useHasNetwork()) return <StatusText>Sends when you’re back online</StatusText>;
+  if (item.nextAttemptAt === undefined) return <StatusText>Waiting to send</StatusText>;
+  return <RetryCountdown key={item.nextAttemptAt} nextAttemptAt={item.nextAttemptAt} />;
+}
+
+function SendingStatus({ item }: { item: OutboxItem }) {
+  const draft = useAccountSelector(({ work }) => (item.kind === 'submission' ? work.drafts[item.draftId] : undefined));
+  const attachments = draft && item.kind === 'submission' ? listSubmittedAttachments(draft, item) : [];
+  const uploadedCount = attachments.filter(({ uploadState }) => uploadState === 'Uploaded').length;
+  if (uploadedCount === attachments.length) return <StatusText>Waiting for the server</StatusText>;
+
+  const noun = attachments.length === 1 ? 'attachment' : 'attachments';
+  const label = `Uploading ${uploadedCount + 1} of ${attachments.length} ${noun}`;
+  return (
+    <>
+      <StepProgress stepCount={attachments.length} filledCount={uploadedCount} label={label} />
+      <StatusText>{label}</StatusText>
+    </>
+  );
+}
+
+function describeFailure({ kind, failure }: OutboxItem): string {
+  const kept = kind === 'comment' ? 'Your comment is kept.' : 'Your answers are kept.';
+  const cause = failure?.message ?? 'This could not be sent.';
+  return `${/[.!?]$/.test(cause) ? cause : `${cause}.`} ${kept}`;
+}
+
+function describeSuccess(item: OutboxItem): string {
+  const sent = `Sent ${formatTimestamp(item.sentAt ?? item.createdAt)}`;
+  return item.kind === 'submission' && item.receipt ? `${sent} · ${item.receipt.signature}` : sent;
+}
+
+function listActions({ item, onRetry, onConfirmAgain, onOpenDraft, onDiscard }: OutboxCardProps) {
+  const discard = { label: 'Discard', variant: 'secondary', run: onDiscard } as const;
+  if (item.state === 'Queued' && item.nextAttemptAt !== undefined) {
+    return [discard, { label: 'Send now', variant: 'tinted', run: onRetry } as const];
+  }
+  if (item.state === 'Queued') return [discard];
+  if (item.state !== 'Failed') return [];
+
+  const openDraft = { label: 'Open draft', variant: 'tinted', run: onOpenDraft } as const;
+  if (item.failure?.code === 'reauth_required') {
+    return [discard, { label: 'Confirm again', variant: 'tinted', run: onConfirmAgain } as const];
+  }
+  if (item.kind === 'submission' && item.failure?.isRefusal) return [discard, openDraft];
+  return [discard, { label: 'Retry', variant: 'tinted', run: onRetry } as const];
+}
+
+export function OutboxCard(props: OutboxCardProps) {
+  const { item } = props;
+  const actions = listActions(props);
+  return (
+    <SurfaceCard className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <AppText variant="cardTitle" numberOfLines={3}>
+            {item.title}
+          </AppText>
+          <AppText variant="secondary" color="textMuted" selectable={item.kind === 'comment'}>
+            {item.kind === 'submission' ? item.pathName : `Comment: ${item.text}`}
+          </AppText>
+        </View>
+        <StatusBadge status={item.state} />
+      </View>
+      {item.state === 'Queued' && <QueuedStatus item={item} />}
+      {item.state === 'Sending' && <SendingStatus item={item} />}
+      {item.state === 'Failed' && <NoticeBanner tone="danger" message={describeFailure(item)} />}
+      {item.state === 'Done' && <StatusText>{describeSuccess(item)}</StatusText>}
+      {actions.length > 0 && (
+        <View className="flex-row flex-wrap gap-card-gap">
+          {actions.map(({ label, variant, run }) => (
+            <AppButton
+              key={label}
+              label={label}
+              accessibilityLabel={`${label}, ${item.title}`}
+              variant={variant}
+              onPress={() => run(item)}
+              className="grow basis-28"
+            />
+          ))}
+        </View>
+      )}
+    </SurfaceCard>
+  );
+}
