@@ -19,6 +19,7 @@ export interface FakePush extends PushService {
     /** The notification tray, oldest first. */
     presented: LocalNotification[];
   };
+  setPermission(permission: PushPermission): void;
   /** Taps a notification. While the app is closed, the tap is delivered at its next launch. */
   tap(target: NotificationTarget, tapId?: string): void;
 }
@@ -57,6 +58,7 @@ export function createFakePush(): FakePush {
       await unregisterDevice(client, { deviceId });
       state.registeredConnectionIds.delete(connectionId);
     },
+    setPermission: (permission) => void (state.permission = permission),
     getPermission: async () => state.permission,
     async requestPermission() {
       if (state.permission === 'undetermined') state.permission = state.promptAnswer;
