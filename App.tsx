@@ -6,6 +6,7 @@ import { UiProviders } from './src/components';
 import { CrashBoundary } from './src/components/identity/CrashBoundary';
 import { ToastHost } from './src/components/ToastHost';
 import { AppNavigator } from './src/navigation/AppNavigator';
+import { OpenRequestsProvider } from './src/navigation/OpenRequests';
 import { IdentityGate } from './src/screens/identity/IdentityGate';
 import type { AppServices } from './src/services/AppServices';
 import { selectThemePreference } from './src/store/app/settingsSlice';
@@ -18,7 +19,9 @@ function ThemedApp() {
       <IdentityGate>
         {/* Toasts draw below the lock. */}
         <ToastHost>
-          <AppNavigator />
+          <OpenRequestsProvider>
+            <AppNavigator />
+          </OpenRequestsProvider>
         </ToastHost>
       </IdentityGate>
     </UiProviders>

@@ -14,6 +14,7 @@ import { createFakeLocation } from './createFakeLocation';
 import { createFakeNetwork } from './createFakeNetwork';
 import { createFakeDocumentPicker, createFakePhotos } from './createFakePickers';
 import { createFakeScreenPrivacy } from './createFakeScreenPrivacy';
+import { createFakePush } from './createFakePush';
 import { createFakeSecureStorage, createFakeStorage, type RowStore } from './createFakeStorage';
 import { createFakeSystemSettings } from './createFakeSystemSettings';
 
@@ -42,6 +43,7 @@ export function createFakeServices({ openRowStore = () => new Map() }: FakeServi
     network: createFakeNetwork(),
     photos: createFakePhotos(),
     screenPrivacy: createFakeScreenPrivacy(),
+    push: createFakePush(),
     secureStorage: createFakeSecureStorage(openRowStore('secure')),
     storage: createFakeStorage(openRowStore('storage')),
     systemSettings: createFakeSystemSettings(),

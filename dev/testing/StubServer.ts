@@ -27,7 +27,12 @@ export interface StubSocket {
 const PUBLIC_ROUTES = ['GET /version', 'POST /auth/refresh'];
 const serversByUrl = new Map<string, StubServer>();
 
-export function createProblem(status: number, code: ProblemCode, detail: string = code, extras = {}): StubReply {
+export function createProblem(
+  status: number,
+  code: ProblemCode,
+  detail: string = code,
+  extras = {},
+): StubReply {
   return { status, body: { title: code, status, code, detail, ...extras } };
 }
 
@@ -70,7 +75,9 @@ export class StubServer {
   private grantCount = 0;
   private readonly handlers: Record<string, StubHandler> = {
     'GET /version': () => ({ body: { version: '1.0.0', name: 'Harbor Logistics' } }),
-    'GET /me': ({ userId }) => ({ body: { id: userId, displayName: userId, email: `${userId}@example.test` } }),
+    'GET /me': ({ userId }) => ({
+      body: { id: userId, displayName: userId, email: `${userId}@example.test` },
+    }),
     'POST /auth/refresh': ({ body }) => {
       const userId = this.refreshTokens.get(String(body.refresh_token));
       if (userId) return { body: this.issueGrant(userId) };
@@ -79,7 +86,9 @@ export class StubServer {
     'POST /auth/revoke': () => ({}),
     'POST /push/register': () => ({}),
     'DELETE /push/register': () => ({}),
-    'GET /tasks': () => ({ body: { items: [], nextCursor: null, totalCount: 0, overdueCount: 0, dueTodayCount: 0 } }),
+    'GET /tasks': () => ({
+      body: { items: [], nextCursor: null, totalCount: 0, overdueCount: 0, dueTodayCount: 0 },
+    }),
     'GET /definitions': () => ({ body: { items: [], nextCursor: null } }),
     'GET /notifications': () => ({ body: { items: [], nextCursor: null, unreadCount: 0 } }),
   };
@@ -129,7 +138,8 @@ export class StubServer {
     };
     this.requests.push(request);
     return this.intercept(request, () => {
-      if (!request.userId && !PUBLIC_ROUTES.includes(request.route)) return createProblem(401, 'invalid_token');
+      if (!request.userId && !PUBLIC_ROUTES.includes(request.route))
+        return createProblem(401, 'invalid_token');
       const handler = this.handlers[request.route];
       return handler ? handler(request) : createProblem(404, 'not_found');
     });

@@ -50,7 +50,11 @@ export class TestDevice {
     const { appStore, registry } = this.runtime;
     const connection =
       selectConnections(appStore.getState()).find(({ serverUrl }) => serverUrl === server.url) ??
-      registry.addConnection({ name: new URL(server.url).host, serverUrl: server.url, serverVersion: '1.0.0' });
+      registry.addConnection({
+        name: new URL(server.url).host,
+        serverUrl: server.url,
+        serverVersion: '1.0.0',
+      });
     const account = await registry.completeSignIn(connection.id, server.issueGrant(userId));
     await Promise.all([account.prefetcher.syncTasks(), account.prefetcher.syncDefinitions()]);
     return account;

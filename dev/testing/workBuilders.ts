@@ -64,9 +64,21 @@ export function saveTestDraft(account: Account, overrides: Partial<DraftContent>
 
 export function attachTestPhoto(account: Account, draftId: string, fieldKey?: string) {
   const sourceUri = encodeDataUri(new Uint8Array([1, 2, 3]), 'image/jpeg');
-  return account.drafts.addAttachment(draftId, { sourceUri, kind: 'photo', fileName: 'dent.jpg', mimeType: 'image/jpeg', fieldKey });
+  return account.drafts.addAttachment(draftId, {
+    sourceUri,
+    kind: 'photo',
+    fileName: 'dent.jpg',
+    mimeType: 'image/jpeg',
+    fieldKey,
+  });
 }
 
 export function submitTestDraft(account: Account, draftId: string, reauthToken?: string) {
-  return account.outbox.submit({ id: createId(), draftId, pathId: 'submit', pathName: 'Submit inspection', reauthToken });
+  return account.outbox.submit({
+    id: createId(),
+    draftId,
+    pathId: 'submit',
+    pathName: 'Submit inspection',
+    reauthToken,
+  });
 }

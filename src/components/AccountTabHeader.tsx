@@ -5,6 +5,7 @@ import { useAppSelector } from '../../context/DataContext';
 import { selectActiveConnection } from '../store/app/connectionsSlice';
 import { ConnectionSwitcher } from './identity/ConnectionSwitcher';
 import { InitialsAvatar } from './InitialsAvatar';
+import { NotificationBell } from './notifications/NotificationBell';
 import { TabHeader } from './TabHeader';
 
 /** The header of a tab that shows the active account's data. */
@@ -17,6 +18,7 @@ export function AccountTabHeader({ title }: { title: string }) {
       switcher={<ConnectionSwitcher />}
       actions={
         <>
+          <NotificationBell />
           <Pressable
             role="button"
             aria-label={`Account: ${userName}`}

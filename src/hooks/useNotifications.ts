@@ -21,7 +21,9 @@ export interface NotificationsSetting {
 
 export function useNotificationFeed(): NotificationFeed {
   const { cache, client } = useAccount();
-  const list = useCachedList('notifications/list', (_client, cursor) => listNotifications(client, { cursor }));
+  const list = useCachedList('notifications/list', (_client, cursor) =>
+    listNotifications(client, { cursor }),
+  );
   const markRead = useCallback(
     async (ids?: string[]) => {
       await markNotificationsRead(client, { ids });

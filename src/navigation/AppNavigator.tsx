@@ -9,6 +9,8 @@ import { AddConnectionScreen } from '../screens/identity/AddConnectionScreen';
 import { ConnectionsScreen } from '../screens/identity/ConnectionsScreen';
 import { EditConnectionScreen } from '../screens/identity/EditConnectionScreen';
 import { SignInScreen } from '../screens/identity/SignInScreen';
+import { NotificationsScreen } from '../screens/NotificationsScreen';
+import { OutboxScreen } from '../screens/OutboxScreen';
 import { PasswordScreen } from '../screens/settings/PasswordScreen';
 import { SignedInDevicesScreen } from '../screens/settings/SignedInDevicesScreen';
 import { selectActiveConnection } from '../store/app/connectionsSlice';
@@ -43,6 +45,8 @@ export function AppNavigator() {
         {account && (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={MainTabs} />
+            <Stack.Screen name="Outbox" component={OutboxScreen} />
+            <Stack.Screen name="Notifications" component={NotificationsScreen} />
             <Stack.Screen name="SignedInDevices" component={SignedInDevicesScreen} />
             <Stack.Screen name="Password" component={PasswordScreen} />
           </Stack.Group>

@@ -7,6 +7,7 @@ import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { StartScreen } from '../screens/start/StartScreen';
 import { MainTabBar } from './MainTabBar';
+import { usePendingOpenRequest } from './OpenRequests';
 import type { MainTabRoutes } from './types';
 
 const Tab = createBottomTabNavigator<MainTabRoutes>();
@@ -19,6 +20,7 @@ function TabSceneInsets({ children }: PropsWithChildren) {
 }
 
 export function MainTabs() {
+  usePendingOpenRequest();
   const isTabletWidth = useIsTabletWidth();
   return (
     <Tab.Navigator

@@ -9,7 +9,12 @@ import { useOpenWorkItem } from '../hooks/useOpenWorkItem';
 import { useShowToast } from '../hooks/useShowToast';
 import { parseOpenLink } from '../lib/openLink';
 import type { NotificationTarget } from '../services/PushService';
-import { connectionActivated, selectActiveConnection, selectConnection, selectConnections } from '../store/app/connectionsSlice';
+import {
+  connectionActivated,
+  selectActiveConnection,
+  selectConnection,
+  selectConnections,
+} from '../store/app/connectionsSlice';
 import type { AppState } from '../store/app/createAppStore';
 import { notificationTapHandled } from '../store/app/settingsSlice';
 
@@ -24,7 +29,11 @@ const OpenRequestsContext = createContext<OpenRequests>({ clear: () => undefined
 function findConnectionId(state: AppState, serverUrl: string): string | undefined {
   const matches = selectConnections(state).filter((connection) => connection.serverUrl === serverUrl);
   const active = selectActiveConnection(state);
-  return (matches.find((match) => match === active) ?? matches.find(({ isSignedIn }) => isSignedIn) ?? matches[0])?.id;
+  return (
+    matches.find((match) => match === active) ??
+    matches.find(({ isSignedIn }) => isSignedIn) ??
+    matches[0]
+  )?.id;
 }
 
 /**
@@ -53,13 +62,17 @@ export function OpenRequestsProvider({ children }: PropsWithChildren) {
       }),
       links.subscribe((url) => {
         const link = parseOpenLink(url);
-        if (link) requestOpen({ ...link, connectionId: findConnectionId(appStore.getState(), link.serverUrl) });
+        if (link)
+          requestOpen({ ...link, connectionId: findConnectionId(appStore.getState(), link.serverUrl) });
       }),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [appStore, links, push, showToast]);
 
-  const requests = useMemo(() => ({ pendingTarget, clear: () => setPendingTarget(undefined) }), [pendingTarget]);
+  const requests = useMemo(
+    () => ({ pendingTarget, clear: () => setPendingTarget(undefined) }),
+    [pendingTarget],
+  );
   return <OpenRequestsContext value={requests}>{children}</OpenRequestsContext>;
 }
 

@@ -2,7 +2,15 @@ import { useCallback, useMemo } from 'react';
 
 import type { NotificationItem } from '../api/api.types';
 import { toApiError } from '../api/ApiError';
-import { AppButton, LoadErrorState, ScreenFrame, SectionHeading, SkeletonRows, StackHeader, StateMessage } from '../components';
+import {
+  AppButton,
+  LoadErrorState,
+  ScreenFrame,
+  SectionHeading,
+  SkeletonRows,
+  StackHeader,
+  StateMessage,
+} from '../components';
 import { CardList } from '../components/CardList';
 import { NotificationCard } from '../components/notifications/NotificationCard';
 import { OfflineBanner } from '../components/sync/SyncBanners';
@@ -56,7 +64,11 @@ export function NotificationsScreen({ navigation }: AppScreenProps<'Notification
 
   const renderRow = useCallback(
     (row: FeedRow) =>
-      'heading' in row ? <SectionHeading title={row.heading} /> : <NotificationCard notification={row} onPress={openNotification} />,
+      'heading' in row ? (
+        <SectionHeading title={row.heading} />
+      ) : (
+        <NotificationCard notification={row} onPress={openNotification} />
+      ),
     [openNotification],
   );
 
@@ -70,7 +82,15 @@ export function NotificationsScreen({ navigation }: AppScreenProps<'Notification
         title="Notifications"
         onBack={navigation.goBack}
         actions={
-          Boolean(feed.data?.unreadCount) && <AppButton label="Mark all read" variant="plain" size="compact" onPress={markAllRead} className="mr-1" />
+          Boolean(feed.data?.unreadCount) && (
+            <AppButton
+              label="Mark all read"
+              variant="plain"
+              size="compact"
+              onPress={markAllRead}
+              className="mr-1"
+            />
+          )
         }
       />
       <CardList

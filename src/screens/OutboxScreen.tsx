@@ -1,7 +1,14 @@
 import { useState } from 'react';
 
 import { useAccount } from '../../context/AccountContext';
-import { ConfirmSheet, ScreenFrame, ScreenScrollView, SectionHeading, StackHeader, StateMessage } from '../components';
+import {
+  ConfirmSheet,
+  ScreenFrame,
+  ScreenScrollView,
+  SectionHeading,
+  StackHeader,
+  StateMessage,
+} from '../components';
 import { type OutboxActions, OutboxCard } from '../components/sync/OutboxCard';
 import { OfflineBanner, StorageFailureBanner } from '../components/sync/SyncBanners';
 import { useOutboxItems } from '../hooks/useOutbox';
@@ -33,7 +40,11 @@ export function OutboxScreen({ navigation }: AppScreenProps<'Outbox'>) {
     onRetry: ({ id }) => void outbox.retry(id),
     async onConfirmAgain(item) {
       if (item.kind !== 'submission') return;
-      const reauthToken = await confirmIdentity({ submissionIds: [item.id], actionName: item.pathName, subject: item.title });
+      const reauthToken = await confirmIdentity({
+        submissionIds: [item.id],
+        actionName: item.pathName,
+        subject: item.title,
+      });
       if (reauthToken) await outbox.retry(item.id, reauthToken);
     },
     onOpenDraft(item) {

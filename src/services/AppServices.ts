@@ -15,6 +15,7 @@ import type { LocationService } from './LocationService';
 import type { NetworkService } from './NetworkService';
 import type { PhotoService } from './PhotoService';
 import type { ScreenPrivacyService } from './ScreenPrivacyService';
+import type { PushService } from './PushService';
 import type { SecureStorageService } from './SecureStorageService';
 import type { StorageService } from './StorageService';
 import type { SystemSettingsService } from './SystemSettingsService';
@@ -38,6 +39,7 @@ export interface AppServices {
   network: NetworkService;
   photos: PhotoService;
   screenPrivacy: ScreenPrivacyService;
+  push: PushService;
   secureStorage: SecureStorageService;
   storage: StorageService;
   systemSettings: SystemSettingsService;

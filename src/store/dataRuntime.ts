@@ -38,7 +38,11 @@ async function openRuntime(services: AppServices): Promise<DataRuntime> {
     throw new Error('The stored connections and settings cannot be read');
   }
 
-  const pushController = createPushController({ services, appStore, listAccounts: () => registry.listAccounts() });
+  const pushController = createPushController({
+    services,
+    appStore,
+    listAccounts: () => registry.listAccounts(),
+  });
   const registry: AccountRegistry = createAccountRegistry({
     services,
     appStore,
@@ -49,7 +53,10 @@ async function openRuntime(services: AppServices): Promise<DataRuntime> {
   await registry.openAll();
 
   async function synchronize(): Promise<void> {
-    await Promise.all([pushController.reconcile(), ...registry.listAccounts().map((account) => account.synchronize())]);
+    await Promise.all([
+      pushController.reconcile(),
+      ...registry.listAccounts().map((account) => account.synchronize()),
+    ]);
   }
 
   function suspend(): void {

@@ -6,6 +6,7 @@ import { AppRegistry } from 'react-native';
 import type { PreviewServices } from '../createPreviewServices';
 import { DeviceControls } from './DeviceControls';
 import { FaultControls } from './FaultControls';
+import { PushControls } from './PushControls';
 import { IdentityControls } from './IdentityControls';
 
 function DevPanel({ services }: { services: PreviewServices }) {
@@ -19,6 +20,7 @@ function DevPanel({ services }: { services: PreviewServices }) {
         <div>
           <FaultControls />
           <DeviceControls services={services} />
+          <PushControls services={services} />
           <IdentityControls services={services} />
         </div>
       )}

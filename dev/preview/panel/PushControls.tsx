@@ -15,7 +15,11 @@ export function PushControls({ services: { push } }: { services: PreviewServices
 
   return (
     <PanelSection title="Notifications">
-      <PanelCheckbox label="Notifications denied" isChecked={push.state.permission === 'denied'} onChange={setDenied} />
+      <PanelCheckbox
+        label="Notifications denied"
+        isChecked={push.state.permission === 'denied'}
+        onChange={setDenied}
+      />
       <button onClick={rerender}>Refresh tray</button>
       {push.state.presented.slice(-MAX_LISTED_COUNT).map(({ id, title, target }) => (
         <button key={id} onClick={() => push.tap(target)}>

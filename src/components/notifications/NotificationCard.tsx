@@ -21,7 +21,10 @@ interface NotificationCardProps {
   onPress(notification: NotificationItem): void;
 }
 
-export const NotificationCard = memo(function NotificationCard({ notification, onPress }: NotificationCardProps) {
+export const NotificationCard = memo(function NotificationCard({
+  notification,
+  onPress,
+}: NotificationCardProps) {
   const { kind, title, body, createdAt, isRead } = notification;
   const time = formatClockTime(createdAt);
   return (

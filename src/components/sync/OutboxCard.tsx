@@ -38,7 +38,10 @@ function RetryCountdown({ nextAttemptAt }: { nextAttemptAt: number }) {
   }, []);
 
   const seconds = Math.max(Math.ceil((nextAttemptAt - now) / 1000), 1);
-  const delay = seconds < 60 ? `in ${seconds} ${seconds === 1 ? 'second' : 'seconds'}` : formatTimeFromNow(nextAttemptAt, now);
+  const delay =
+    seconds < 60
+      ? `in ${seconds} ${seconds === 1 ? 'second' : 'seconds'}`
+      : formatTimeFromNow(nextAttemptAt, now);
   return <StatusText>{`Next try ${delay}`}</StatusText>;
 }
 
@@ -49,7 +52,9 @@ function QueuedStatus({ item }: { item: OutboxItem }) {
 }
 
 function SendingStatus({ item }: { item: OutboxItem }) {
-  const draft = useAccountSelector(({ work }) => (item.kind === 'submission' ? work.drafts[item.draftId] : undefined));
+  const draft = useAccountSelector(({ work }) =>
+    item.kind === 'submission' ? work.drafts[item.draftId] : undefined,
+  );
   const attachments = draft && item.kind === 'submission' ? listSubmittedAttachments(draft, item) : [];
   const uploadedCount = attachments.filter(({ uploadState }) => uploadState === 'Uploaded').length;
   if (uploadedCount === attachments.length) return <StatusText>Waiting for the server</StatusText>;

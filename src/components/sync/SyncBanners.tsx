@@ -32,7 +32,11 @@ export function StorageFailureBanner() {
   const { failure, retry } = useStorageFailure();
   if (!failure) return null;
   return (
-    <NoticeBanner tone="danger" message={STORAGE_MESSAGES[failure]} action={{ label: 'Try again', onPress: () => void retry() }} />
+    <NoticeBanner
+      tone="danger"
+      message={STORAGE_MESSAGES[failure]}
+      action={{ label: 'Try again', onPress: () => void retry() }}
+    />
   );
 }
 
@@ -43,13 +47,20 @@ export function OutboxBanner() {
   const waitingCount = items.filter(({ state }) => state === 'Queued' || state === 'Sending').length;
   if (failedCount + waitingCount === 0) return null;
 
-  const parts = [failedCount > 0 && `${failedCount} not sent`, waitingCount > 0 && `${waitingCount} waiting to send`];
+  const parts = [
+    failedCount > 0 && `${failedCount} not sent`,
+    waitingCount > 0 && `${waitingCount} waiting to send`,
+  ];
   return (
     <NoticeBanner
       tone={failedCount > 0 ? 'danger' : 'primary'}
       icon={failedCount > 0 ? 'alert-circle' : 'paper-plane-outline'}
       message={parts.filter(Boolean).join(', ')}
-      action={{ label: 'View', accessibilityLabel: 'View outbox', onPress: () => navigation.navigate('Outbox') }}
+      action={{
+        label: 'View',
+        accessibilityLabel: 'View outbox',
+        onPress: () => navigation.navigate('Outbox'),
+      }}
     />
   );
 }

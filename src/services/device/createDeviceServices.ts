@@ -16,6 +16,7 @@ import { createLocationService } from './createLocationService';
 import { createNetworkService } from './createNetworkService';
 import { createPhotoService } from './createPhotoService';
 import { createScreenPrivacyService } from './createScreenPrivacyService';
+import { createPushService } from './createPushService';
 import { createSecureStorageService } from './createSecureStorageService';
 import { createStorageService } from './createStorageService';
 import { createSystemSettingsService } from './createSystemSettingsService';
@@ -39,6 +40,7 @@ export function createDeviceServices(): AppServices {
     network: createNetworkService(),
     photos: createPhotoService(),
     screenPrivacy: createScreenPrivacyService(),
+    push: createPushService(),
     secureStorage: createSecureStorageService(),
     storage: createStorageService(),
     systemSettings: createSystemSettingsService(),

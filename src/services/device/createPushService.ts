@@ -20,7 +20,10 @@ export function defineBackgroundSync(synchronize: () => Promise<void>): void {
   );
 }
 
-function toPushPermission({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): PushPermission {
+function toPushPermission({
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): PushPermission {
   if (granted) return 'granted';
   // Android 13 reports `denied` before the first request.
   return canAskAgain ? 'undetermined' : 'denied';
@@ -30,7 +33,9 @@ function readString(value: unknown): string | undefined {
   return typeof value === 'string' ? value : undefined;
 }
 
-function toNotificationTap({ notification }: Notifications.NotificationResponse): NotificationTap | undefined {
+function toNotificationTap({
+  notification,
+}: Notifications.NotificationResponse): NotificationTap | undefined {
   const { identifier, content } = notification.request;
   const connectionId = readString(content.data?.connectionId);
   if (!connectionId) return undefined;
@@ -101,7 +106,9 @@ export function createPushService(): PushService {
     },
     setBackgroundSyncEnabled: (isEnabled) =>
       isEnabled
-        ? BackgroundTask.registerTaskAsync(BACKGROUND_TASK_NAME, { minimumInterval: BACKGROUND_INTERVAL_MINUTES })
+        ? BackgroundTask.registerTaskAsync(BACKGROUND_TASK_NAME, {
+            minimumInterval: BACKGROUND_INTERVAL_MINUTES,
+          })
         : BackgroundTask.unregisterTaskAsync(BACKGROUND_TASK_NAME),
   };
 }

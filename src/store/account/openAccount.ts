@@ -45,7 +45,10 @@ export interface Account extends SessionOwner, AccountSync {
 
 export interface AccountOptions extends SessionOwner {
   serverUrl: string;
-  services: Pick<AppServices, 'crashReports' | 'files' | 'lifecycle' | 'network' | 'secureStorage' | 'storage'>;
+  services: Pick<
+    AppServices,
+    'crashReports' | 'files' | 'lifecycle' | 'network' | 'secureStorage' | 'storage'
+  >;
   onSessionExpired(): void;
   announce(notification: NotificationItem): Promise<void>;
 }

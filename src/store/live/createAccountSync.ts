@@ -43,12 +43,17 @@ export function createAccountSync(options: AccountSyncOptions): AccountSync {
   let batchTimer: ReturnType<typeof setTimeout> | undefined;
 
   function refreshWorkflowData(): void {
-    ['tasks/', 'instances/', 'reports/', 'notifications/'].forEach((keyPrefix) => cache.invalidate(keyPrefix));
+    ['tasks/', 'instances/', 'reports/', 'notifications/'].forEach((keyPrefix) =>
+      cache.invalidate(keyPrefix),
+    );
     prefetcher.syncTasks().catch(() => undefined);
   }
 
   /** Takes `notifications` newest first, and announces each unread one at most once. */
-  async function receiveNotifications(notifications: NotificationItem[], shouldAnnounce: boolean): Promise<void> {
+  async function receiveNotifications(
+    notifications: NotificationItem[],
+    shouldAnnounce: boolean,
+  ): Promise<void> {
     const { seenIds } = store.getState().feed;
     const unseen = notifications.filter(({ id }) => !seenIds.includes(id));
     store.dispatch(notificationsSeen(unseen.map(({ id }) => id)));

@@ -33,7 +33,13 @@ function parseEvent(text: string): LiveEvent | null {
   }
 }
 
-export function createLiveConnection({ url, network, session, onEvent, onDropped }: LiveConnectionOptions): LiveConnection {
+export function createLiveConnection({
+  url,
+  network,
+  session,
+  onEvent,
+  onDropped,
+}: LiveConnectionOptions): LiveConnection {
   let currentAttempt: Attempt | undefined;
   /** The silence timeout while there is an attempt, otherwise the reconnection delay. */
   let timer: ReturnType<typeof setTimeout> | undefined;

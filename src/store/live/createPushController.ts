@@ -30,14 +30,22 @@ interface PushControllerOptions {
   listAccounts(): Account[];
 }
 
-export function createPushController({ services, appStore, listAccounts }: PushControllerOptions): PushController {
+export function createPushController({
+  services,
+  appStore,
+  listAccounts,
+}: PushControllerOptions): PushController {
   const { lifecycle, push } = services;
   const isEnabled = () => selectNotificationsEnabled(appStore.getState());
-  const getRegistration = (client: ApiClient) => ({ client, deviceId: appStore.getState().settings.deviceId });
+  const getRegistration = (client: ApiClient) => ({
+    client,
+    deviceId: appStore.getState().settings.deviceId,
+  });
 
   async function checkPermission(): Promise<void> {
     let permission = await push.getPermission();
-    if (permission === 'undetermined' && lifecycle.getState() === 'active') permission = await push.requestPermission();
+    if (permission === 'undetermined' && lifecycle.getState() === 'active')
+      permission = await push.requestPermission();
     if (permission === 'denied') appStore.dispatch(notificationsToggled(false));
   }
 
@@ -55,7 +63,10 @@ export function createPushController({ services, appStore, listAccounts }: PushC
     const accounts = listAccounts();
     if (accounts.length > 0 && isEnabled()) await checkPermission().catch(() => undefined);
     // The background task also sends the outbox, so it runs while notifications are off.
-    await Promise.allSettled([push.setBackgroundSyncEnabled(accounts.length > 0), ...accounts.map(reconcileAccount)]);
+    await Promise.allSettled([
+      push.setBackgroundSyncEnabled(accounts.length > 0),
+      ...accounts.map(reconcileAccount),
+    ]);
   });
 
   return {
@@ -70,7 +81,9 @@ export function createPushController({ services, appStore, listAccounts }: PushC
     async announce(connectionId, { id, kind, title, body, taskId, instanceId }) {
       const connection = selectConnection(appStore.getState(), connectionId);
       if (!connection?.isSignedIn || !isEnabled()) return;
-      const text = connection.biometricEnabled ? { title: connection.name, body: PRIVATE_BODIES[kind] } : { title, body };
+      const text = connection.biometricEnabled
+        ? { title: connection.name, body: PRIVATE_BODIES[kind] }
+        : { title, body };
       await push.present({ id, ...text, target: { connectionId, taskId, instanceId } });
     },
   };
