@@ -4,16 +4,18 @@ export interface Barcode {
   text: string;
 }
 
-export const MAX_SCAN_LENGTH = 4096;
-
 /** The AIM identifiers of Code 128, EAN/UPC, QR and Data Matrix, such as `]C1`. */
 const SYMBOLOGY_IDENTIFIER = /^\][CEQd]\d/;
 const RETAIL_SYMBOLOGIES = ['ean13', 'upc_a'];
 const UPC_A_DIGITS = /^\d{12}$/;
 
+export function removeSymbologyIdentifier(text: string): string {
+  return text.replace(SYMBOLOGY_IDENTIFIER, '');
+}
+
 /** Removes what a scanner adds to a code: the symbology identifier and surrounding whitespace. */
 export function normalizeCodeText(text: string): string {
-  return text.trim().replace(SYMBOLOGY_IDENTIFIER, '');
+  return removeSymbologyIdentifier(text.trim());
 }
 
 /** Returns the same value for a code on every platform: a UPC-A code becomes its 13-digit EAN form. */

@@ -5,12 +5,14 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useActiveAccount } from '../../context/AccountContext';
 import { useAppSelector } from '../../context/DataContext';
+import { FormScreen } from '../screens/FormScreen';
 import { AddConnectionScreen } from '../screens/identity/AddConnectionScreen';
 import { ConnectionsScreen } from '../screens/identity/ConnectionsScreen';
 import { EditConnectionScreen } from '../screens/identity/EditConnectionScreen';
 import { SignInScreen } from '../screens/identity/SignInScreen';
 import { NotificationsScreen } from '../screens/NotificationsScreen';
 import { OutboxScreen } from '../screens/OutboxScreen';
+import { ScannerScreen } from '../screens/ScannerScreen';
 import { PasswordScreen } from '../screens/settings/PasswordScreen';
 import { SignedInDevicesScreen } from '../screens/settings/SignedInDevicesScreen';
 import { selectActiveConnection } from '../store/app/connectionsSlice';
@@ -47,6 +49,8 @@ export function AppNavigator() {
             <Stack.Screen name="Tabs" component={MainTabs} />
             <Stack.Screen name="Outbox" component={OutboxScreen} />
             <Stack.Screen name="Notifications" component={NotificationsScreen} />
+            <Stack.Screen name="Form" component={FormScreen} />
+            <Stack.Screen name="Scanner" component={ScannerScreen} />
             <Stack.Screen name="SignedInDevices" component={SignedInDevicesScreen} />
             <Stack.Screen name="Password" component={PasswordScreen} />
           </Stack.Group>

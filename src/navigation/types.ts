@@ -2,6 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { FieldValues, Person } from '../api/api.types';
+
 export type MainTabRoutes = {
   Inbox: undefined;
   Start: undefined;
@@ -10,9 +12,18 @@ export type MainTabRoutes = {
   Settings: undefined;
 };
 
-/** A task's form, or a start form: empty, from a draft, or holding a scanned code. */
-export type FormRouteParams =
-  { taskId: string } | { definitionId: string; draftId?: string; scannedCode?: string };
+export interface StartFormParams {
+  definitionId: string;
+  draftId?: string;
+  /** Goes into the definition's scan field. */
+  scannedCode?: string;
+  /** An earlier request's values, which are copied into a new draft. */
+  initialValues?: FieldValues;
+  /** The people whom `initialValues` names. */
+  people?: Person[];
+}
+
+export type FormRouteParams = { taskId: string } | StartFormParams;
 
 export type AppStackRoutes = {
   Connections: undefined;

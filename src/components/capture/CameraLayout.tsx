@@ -1,6 +1,7 @@
+import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,7 +16,7 @@ interface CameraLayoutProps extends PropsWithChildren {
   torch?: { isOn: boolean; onToggle: () => void };
   /** Fills the area between the bars, behind `children`. */
   picture?: ReactNode;
-  footer: ReactNode;
+  footer?: ReactNode;
 }
 
 /** The always-dark frame of the scanner and the camera. */
@@ -54,6 +55,19 @@ export function CameraLayout({ title, onClose, torch, picture, footer, children 
         </View>
       </KeyboardAvoidingView>
     </ColorSchemeScope>
+  );
+}
+
+/** A whole photo, as the `picture` of a CameraLayout. */
+export function PhotoPreview({ uri, label }: { uri: string; label: string }) {
+  return (
+    <Image
+      accessibilityLabel={label}
+      source={{ uri }}
+      contentFit="contain"
+      cachePolicy="none"
+      style={StyleSheet.absoluteFill}
+    />
   );
 }
 

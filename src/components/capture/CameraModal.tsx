@@ -1,12 +1,11 @@
-import { Image } from 'expo-image';
 import { useRef, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { useServices } from '../../../context/ServicesContext';
 import { useCameraAccess } from '../../hooks/useCameraAccess';
 import type { CameraFeedHandle } from '../../services/CameraService';
 import { AppButton, NoticeBanner } from '..';
-import { CameraAccessMessage, CameraLayout } from './CameraLayout';
+import { CameraAccessMessage, CameraLayout, PhotoPreview } from './CameraLayout';
 import { FullScreenModal } from './FullScreenModal';
 
 interface CameraModalProps {
@@ -120,15 +119,7 @@ function PhotoReview({ photoUri, onUse, onRetake, onClose }: PhotoReviewProps) {
     <CameraLayout
       title="Check the photo"
       onClose={onClose}
-      picture={
-        <Image
-          accessibilityLabel="The photo you took"
-          source={{ uri: photoUri }}
-          contentFit="contain"
-          cachePolicy="none"
-          style={StyleSheet.absoluteFill}
-        />
-      }
+      picture={<PhotoPreview uri={photoUri} label="The photo you took" />}
       footer={
         <>
           {failure && <NoticeBanner tone="danger" message={failure} />}

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { useServices } from '../../../context/ServicesContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCameraAccess } from '../../hooks/useCameraAccess';
-import { MAX_SCAN_LENGTH, normalizeBarcode, normalizeCodeText, type Barcode } from '../../lib/barcode';
+import { normalizeBarcode, normalizeCodeText, type Barcode } from '../../lib/barcode';
+import { MAX_SCAN_LENGTH } from '../../lib/fields';
 import { AppButton, AppText, IconButton, InputBox, NoticeBanner } from '..';
 import { CameraAccessMessage, CameraLayout } from './CameraLayout';
 

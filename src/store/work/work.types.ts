@@ -1,4 +1,4 @@
-import type { AttachmentKind, FieldValues, SubmissionResult } from '../../api/api.types';
+import type { AttachmentKind, FieldValues, Person, SubmissionResult } from '../../api/api.types';
 import type { ApiErrorCode } from '../../api/ApiError';
 
 export type UploadState = 'Local' | 'Uploading' | 'Uploaded' | 'Failed';
@@ -26,6 +26,8 @@ export interface Draft {
   title: string;
   workflowName: string;
   values: FieldValues;
+  /** Names the ids in person fields. */
+  people?: Person[];
   comment: string;
   attachments: DraftAttachment[];
   updatedAt: string;

@@ -1,3 +1,5 @@
+import { getTableRows } from '../../lib/fields';
+import { getAttachmentIds } from '../../lib/formInput';
 import type { Draft, DraftAttachment, OutboxItem, PendingSubmission, WorkState } from './work.types';
 
 export type TaskWorkState = 'none' | 'draft' | 'queued' | 'failed';
@@ -43,7 +45,8 @@ export function listSubmittedAttachments(draft: Draft, submission: PendingSubmis
   return draft.attachments.filter(({ id, fieldKey }) => {
     if (fieldKey === undefined) return true;
     const value = submission.values[fieldKey];
-    return Array.isArray(value) && value.includes(id);
+    const cellValues = getTableRows(value).flatMap(Object.values);
+    return [value, ...cellValues].flatMap(getAttachmentIds).includes(id);
   });
 }
 

@@ -1,0 +1,93 @@
+import { useEffect, useEffectEvent, useMemo, type PropsWithChildren } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { useDraftSubmission, useIsDraftLocked } from '../../hooks/useDrafts';
+import { BottomActionBar, NoticeBanner, ScreenScrollView } from '..';
+import { DiscardDraftButton } from './DraftControls';
+import { FormBody } from './FormBody';
+import { FormSessionContext, type FormSession, type FormSubject } from './FormSession';
+import { PathButtons } from './PathButtons';
+import { SubmissionNotice } from './SubmissionNotice';
+import { useDraftForm } from './useDraftForm';
+import { useFormErrors } from './useFormErrors';
+import { useFormSubmission } from './useFormSubmission';
+
+interface FormEditorProps extends PropsWithChildren {
+  subject: FormSubject;
+  /** Why the form cannot be submitted. It makes the form read-only. */
+  blockingMessage?: string;
+  /** The submission was accepted or queued. */
+  onDone: () => void;
+  onDiscarded: () => void;
+}
+
+/** The scrolling form below `children`, and its path buttons. */
+export function FormEditor(props: FormEditorProps) {
+  const { form, storedValues } = props.subject;
+  // When the server's form or values change, the state is built again from them and the draft.
+  const contentKey = useMemo(() => JSON.stringify([form.fields, storedValues]), [form.fields, storedValues]);
+  return <EditorContent key={contentKey} {...props} />;
+}
+
+function EditorContent({ subject, blockingMessage, onDone, onDiscarded, children }: FormEditorProps) {
+  const { draftId, form, storedAttachments } = subject;
+  const { formMethods, people, addPerson, saveDraft } = useDraftForm(subject);
+  const { scrollViewRef, contentRef, registerAnchor, showErrors } = useFormErrors(form.fields, formMethods);
+  const { activePath, validatePath, submitPath } = useFormSubmission({
+    subject,
+    getInput: formMethods.getValues,
+    saveDraft,
+    showErrors,
+    onDone,
+  });
+  const submission = useDraftSubmission(draftId);
+  const isLocked = useIsDraftLocked(draftId);
+  // While this screen waits for the first attempt, the inputs stay in place.
+  const isReadOnly = !activePath && (isLocked || blockingMessage !== undefined);
+
+  const serverErrors = submission?.failure?.fieldErrors;
+  const showServerErrors = useEffectEvent(showErrors);
+  useEffect(() => {
+    if (serverErrors) showServerErrors(serverErrors);
+  }, [serverErrors]);
+
+  const session = useMemo<FormSession>(
+    () => ({ draftId, fields: form.fields, storedAttachments, people, addPerson, saveDraft, registerAnchor }),
+    [draftId, form.fields, storedAttachments, people, addPerson, saveDraft, registerAnchor],
+  );
+
+  return (
+    <FormProvider {...formMethods}>
+      <FormSessionContext value={session}>
+        <ScreenScrollView ref={scrollViewRef}>
+          <View
+            ref={contentRef}
+            collapsable={false}
+            className="gap-card-gap"
+            style={{ pointerEvents: activePath ? 'none' : 'auto' }}
+          >
+            {children}
+            <FormBody subject={subject} isReadOnly={isReadOnly} />
+            <DiscardDraftButton draftId={draftId} onDiscarded={onDiscarded} />
+          </View>
+        </ScreenScrollView>
+        <BottomActionBar>
+          {!activePath && submission && <SubmissionNotice submission={submission} />}
+          {isReadOnly && !submission && blockingMessage && (
+            <NoticeBanner tone="warning" message={blockingMessage} />
+          )}
+          {!isReadOnly && (
+            <PathButtons
+              paths={form.paths}
+              subjectTitle={subject.instance?.title ?? subject.workflowName}
+              activePath={activePath}
+              onValidate={validatePath}
+              onSubmit={submitPath}
+            />
+          )}
+        </BottomActionBar>
+      </FormSessionContext>
+    </FormProvider>
+  );
+}

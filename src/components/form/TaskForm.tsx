@@ -1,0 +1,80 @@
+import { useState } from 'react';
+
+import { useAccount } from '../../../context/AccountContext';
+import type { ApiError } from '../../api/ApiError';
+import type { TaskDetail } from '../../api/api.types';
+import { useTask } from '../../hooks/useTasks';
+import { createId } from '../../lib/createId';
+import { ScreenFrame, StackHeader } from '..';
+import { DraftStatus } from './DraftControls';
+import { FormEditor } from './FormEditor';
+import { FormPlaceholder } from './FormPlaceholder';
+import { TaskSummary } from './TaskSummary';
+
+const UNAVAILABLE = {
+  title: 'Task no longer available',
+  message: 'It has been completed or has moved to someone else.',
+};
+
+function findBlockingMessage(task: TaskDetail, userId: string, error?: ApiError): string | undefined {
+  if (error?.kind === 'refused') return error.code === 'task_closed' ? error.message : UNAVAILABLE.title;
+  if (task.claimedBy && ![userId, task.onBehalfOf?.id].includes(task.claimedBy.id)) {
+    return `${task.claimedBy.displayName} has claimed this task.`;
+  }
+  return undefined;
+}
+
+interface TaskFormProps {
+  taskId: string;
+  /** The task needs nothing more from the user. */
+  onDone: () => void;
+  /** Omitted in a detail pane. */
+  onBack?: () => void;
+}
+
+/** A task's form, as a screen or a detail pane. Give it the task id as its key. */
+export function TaskForm({ taskId, onDone, onBack }: TaskFormProps) {
+  const { drafts, userId } = useAccount();
+  const { data: task, error, refresh } = useTask(taskId);
+  const [draftId, setDraftId] = useState(() => drafts.findByTask(taskId)?.id ?? createId());
+
+  return (
+    <ScreenFrame>
+      <StackHeader
+        title={task?.stepName ?? 'Task'}
+        subtitle={task?.signature}
+        onBack={onBack}
+        actions={<DraftStatus draftId={draftId} />}
+      />
+      {task ? (
+        <FormEditor
+          key={draftId}
+          subject={{
+            draftId,
+            taskId,
+            definitionId: task.definitionId,
+            workflowName: task.workflowName,
+            instance: { signature: task.signature, title: task.title },
+            form: task.form,
+            storedValues: task.values,
+            storedAttachments: task.attachments,
+            people: task.people,
+          }}
+          blockingMessage={findBlockingMessage(task, userId, error)}
+          onDone={onDone}
+          onDiscarded={() => setDraftId(createId())}
+        >
+          <TaskSummary task={task} userId={userId} />
+        </FormEditor>
+      ) : (
+        <FormPlaceholder
+          error={error}
+          unavailable={UNAVAILABLE}
+          draftId={draftId}
+          onRetry={refresh}
+          onLeave={onBack ?? onDone}
+        />
+      )}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,87 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { listPeople } from '../../api/account/account.api';
+import type { Person } from '../../api/api.types';
+import { useCachedList } from '../../hooks/useCachedList';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { matchesSearch } from '../../lib/startMenu';
+import {
+  InitialsAvatar,
+  ListRow,
+  LoadErrorState,
+  ModalSheet,
+  NoResultsState,
+  NoticeBanner,
+  SearchField,
+  SkeletonRows,
+} from '..';
+
+interface PersonPickerSheetProps {
+  isVisible: boolean;
+  title: string;
+  /** The caller closes the sheet. */
+  onPick: (person: Person) => void;
+  onClose: () => void;
+  onClosed?: () => void;
+  excludedIds?: readonly string[];
+}
+
+/** A searchable list of the organization's people. */
+export function PersonPickerSheet({ onPick, excludedIds, ...sheetProps }: PersonPickerSheetProps) {
+  return (
+    <ModalSheet {...sheetProps} isScrollable={false}>
+      <PersonSearch onPick={onPick} excludedIds={excludedIds} />
+    </ModalSheet>
+  );
+}
+
+function PersonSearch({ onPick, excludedIds = [] }: Pick<PersonPickerSheetProps, 'onPick' | 'excludedIds'>) {
+  const [searchText, setSearchText] = useState('');
+  const query = useDebouncedValue(searchText.trim());
+  const isOffline = useIsOffline();
+  // Offline, the search runs over the unfiltered list that was loaded last.
+  const serverQuery = isOffline ? '' : query;
+  const list = useCachedList(`people/${serverQuery}`, (client, cursor) =>
+    listPeople(client, { query: serverQuery || undefined, cursor }),
+  );
+  const matches = isOffline
+    ? list.items.filter(({ displayName, email }) => matchesSearch(query, [displayName, email]))
+    : list.items;
+
+  function renderEmptyState() {
+    if (list.isLoading) return <SkeletonRows rowCount={3} />;
+    if (list.error && !list.data)
+      return <LoadErrorState message={list.error.message} onRetry={list.refresh} />;
+    return <NoResultsState query={query} onClear={() => setSearchText('')} />;
+  }
+
+  return (
+    <>
+      <SearchField label="Search by name or email" value={searchText} onChangeText={setSearchText} />
+      {isOffline && list.hasMore && (
+        <NoticeBanner tone="warning" message="You’re offline, so some people are missing from this list." />
+      )}
+      <View className="-mx-card-padding flex-1">
+        <FlashList
+          data={matches.filter(({ id }) => !excludedIds.includes(id))}
+          keyExtractor={({ id }) => id}
+          keyboardShouldPersistTaps="handled"
+          onEndReached={list.loadMore}
+          ListEmptyComponent={<View className="px-card-padding">{renderEmptyState()}</View>}
+          renderItem={({ item: person }) => (
+            <ListRow
+              leading={<InitialsAvatar name={person.displayName} size="small" />}
+              title={person.displayName}
+              subtitle={person.email}
+              trailing={null}
+              onPress={() => onPick(person)}
+            />
+          )}
+        />
+      </View>
+    </>
+  );
+}

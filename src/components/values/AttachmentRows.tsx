@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { Attachment, AttachmentKind, FormField } from '../../api/api.types';
+import { formatAudioTime, formatFileSize } from '../../lib/attachmentText';
+import type { Tone } from '../../theme';
+import { ListRow, RowGroup, type IconName } from '..';
+
+export const ATTACHMENT_ICONS: Record<AttachmentKind, { icon: IconName; tone: Tone }> = {
+  photo: { icon: 'image-outline', tone: 'success' },
+  voice: { icon: 'mic-outline', tone: 'primary' },
+  document: { icon: 'document-text-outline', tone: 'danger' },
+};
+
+/** The length of a voice note, or the size of any other file. */
+export function formatAttachmentExtent({ durationSec, sizeBytes }: Attachment): string {
+  return durationSec === undefined ? formatFileSize(sizeBytes) : formatAudioTime(durationSec * 1000);
+}
+
+/** Returns a function that opens a file that the server holds. */
+export function useOpenAttachment() {
+  const navigation = useNavigation();
+  return ({ id, fileName, mimeType }: Attachment) =>
+    navigation.navigate('DocumentViewer', { attachmentId: id, fileName, mimeType });
+}
+
+interface AttachmentRowsProps {
+  attachments: readonly Attachment[];
+  /** Adds the label of the field that holds each file. */
+  fields?: readonly FormField[];
+}
+
+/** Submitted files. A row opens the document viewer. */
+export function AttachmentRows({ attachments, fields = [] }: AttachmentRowsProps) {
+  const openAttachment = useOpenAttachment();
+  return (
+    <RowGroup>
+      {attachments.map((attachment) => {
+        const fieldLabel = fields.find(({ key }) => key === attachment.fieldKey)?.label;
+        return (
+          <ListRow
+            key={attachment.id}
+            {...ATTACHMENT_ICONS[attachment.kind]}
+            title={attachment.fileName}
+            subtitle={[fieldLabel, formatAttachmentExtent(attachment)].filter(Boolean).join(' · ')}
+            onPress={() => openAttachment(attachment)}
+          />
+        );
+      })}
+    </RowGroup>
+  );
+}
