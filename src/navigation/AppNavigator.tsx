@@ -13,6 +13,7 @@ import { SignInScreen } from '../screens/identity/SignInScreen';
 import { NotificationsScreen } from '../screens/NotificationsScreen';
 import { OutboxScreen } from '../screens/OutboxScreen';
 import { ScannerScreen } from '../screens/ScannerScreen';
+import { OutOfOfficeScreen } from '../screens/settings/OutOfOfficeScreen';
 import { PasswordScreen } from '../screens/settings/PasswordScreen';
 import { SignedInDevicesScreen } from '../screens/settings/SignedInDevicesScreen';
 import { selectActiveConnection } from '../store/app/connectionsSlice';
@@ -51,6 +52,7 @@ export function AppNavigator() {
             <Stack.Screen name="Notifications" component={NotificationsScreen} />
             <Stack.Screen name="Form" component={FormScreen} />
             <Stack.Screen name="Scanner" component={ScannerScreen} />
+            <Stack.Screen name="OutOfOffice" component={OutOfOfficeScreen} />
             <Stack.Screen name="SignedInDevices" component={SignedInDevicesScreen} />
             <Stack.Screen name="Password" component={PasswordScreen} />
           </Stack.Group>

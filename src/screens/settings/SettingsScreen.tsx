@@ -27,6 +27,7 @@ import type { TabScreenProps } from '../../navigation/types';
 import { type Connection, selectActiveConnection } from '../../store/app/connectionsSlice';
 import { selectThemePreference, themePreferenceChanged } from '../../store/app/settingsSlice';
 import { BiometricUnlockRow } from './BiometricUnlockRow';
+import { NotificationsRow } from './NotificationsRow';
 
 const THEME_OPTIONS = [
   { value: 'system', label: 'System' },
@@ -125,6 +126,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
         <SectionHeading title="This connection" />
         <RowGroup>
           <BiometricUnlockRow connection={connection} />
+          <NotificationsRow />
           <ListRow
             title="Out of office"
             subtitle={describeAbsence(absenceSetting)}

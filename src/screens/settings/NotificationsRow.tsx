@@ -1,0 +1,52 @@
+import { useState } from 'react';
+
+import { useAppSelector } from '../../../context/DataContext';
+import { useServices } from '../../../context/ServicesContext';
+import { ConfirmSheet, ListRow, ToggleSwitch } from '../../components';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useNotificationsSetting } from '../../hooks/useNotifications';
+import { selectConnections } from '../../store/app/connectionsSlice';
+
+export function NotificationsRow() {
+  const { systemSettings } = useServices();
+  const { isEnabled, setEnabled } = useNotificationsSetting();
+  const hasSeveralConnections = useAppSelector((state) => selectConnections(state).length > 1);
+  const { runAction } = useAsyncAction();
+  const [isPermissionRefused, setIsPermissionRefused] = useState(false);
+
+  async function changeSetting(shouldEnable: boolean) {
+    const isNowEnabled = await setEnabled(shouldEnable);
+    setIsPermissionRefused(shouldEnable && !isNowEnabled);
+  }
+
+  function openSystemSettings() {
+    setIsPermissionRefused(false);
+    void systemSettings.open();
+  }
+
+  return (
+    <>
+      <ListRow
+        title="Notifications"
+        subtitle={hasSeveralConnections ? 'For all your connections' : 'New tasks and reminders'}
+        icon="notifications-outline"
+        trailing={
+          <ToggleSwitch
+            label="Notifications"
+            value={isEnabled}
+            onChange={(isOn) => runAction(() => changeSetting(isOn))}
+          />
+        }
+      />
+      <ConfirmSheet
+        isVisible={isPermissionRefused}
+        onClose={() => setIsPermissionRefused(false)}
+        icon="notifications-off-outline"
+        title="Notifications are blocked"
+        message="Allow notifications for Countersign in your device’s settings, then turn them on here."
+        confirmLabel="Open settings"
+        onConfirm={openSystemSettings}
+      />
+    </>
+  );
+}
