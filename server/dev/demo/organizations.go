@@ -9,6 +9,8 @@ type Organization struct {
 	Slug  string
 	Name  string
 	Users []User
+
+	listScenarios func(*seeder) []scenario
 }
 
 // User is a test login. ManagerEmail is empty or names a user listed earlier.
@@ -42,7 +44,7 @@ const (
 
 // Organizations lists the demo servers.
 var Organizations = []Organization{
-	{Slug: "harbor", Name: "Harbor Logistics", Users: []User{
+	{Slug: "harbor", Name: "Harbor Logistics", listScenarios: listHarborScenarios, Users: []User{
 		{harborJonas, "Jonas Weber", []string{"staff", "managers"}, "", "Mira's manager"},
 		{harborMira, "Mira Okafor", []string{"staff", "managers"}, harborJonas, "warehouse manager, the fullest Inbox"},
 		{harborTomas, "Tomas Lind", []string{"staff", "warehouse"}, harborMira, "warehouse, reports to Mira"},
@@ -54,7 +56,7 @@ var Organizations = []Organization{
 		{harborHanna, "Hanna Visser", []string{"staff", "hr"}, harborJonas, "HR"},
 		{harborOmar, "Omar Haddad", []string{"staff", "safety"}, harborJonas, "safety"},
 	}},
-	{Slug: "northfield", Name: "Northfield Clinics", Users: []User{
+	{Slug: "northfield", Name: "Northfield Clinics", listScenarios: listNorthfieldScenarios, Users: []User{
 		{northfieldElena, "Elena Rossi", []string{"staff", "leads"}, "", "Mira's manager"},
 		{northfieldMira, "Mira Okafor", []string{"staff", "leads"}, northfieldElena, "clinic lead"},
 		{northfieldSam, "Sam Adeyemi", []string{"staff"}, northfieldMira, "nurse, reports to Mira"},
