@@ -43,11 +43,15 @@ type seeder struct {
 
 // Seed creates an organization's users, workflows and, optionally, work.
 func Seed(ctx context.Context, options Options) error {
+	directory, err := attachment.OpenDirectory(options.DataDir)
+	if err != nil {
+		return err
+	}
 	now := time.Now()
 	s := &seeder{store: options.Store, callers: map[string]auth.Caller{}, endTime: now, now: now}
 	getNow := func() time.Time { return store.NormalizeTime(s.now) }
 	s.engine = engine.New(engine.Options{Store: s.store, Now: getNow, Reauth: acceptingVerifier{}})
-	s.attachments = attachment.NewService(s.store, attachment.NewDirectory(options.DataDir), s.engine, getNow)
+	s.attachments = attachment.NewService(s.store, directory, s.engine, getNow)
 
 	if err := s.createUsers(ctx, options.Organization.Users); err != nil {
 		return fmt.Errorf("create users: %w", err)

@@ -22,9 +22,10 @@ var typesByOption = map[string][]FieldType{
 	"columns":       {FieldTable},
 }
 
-// reservedKeys are the members of JavaScript's Object.prototype, which the app would read as values.
+// reservedKeys name built-in members of JavaScript objects, so the app cannot store values under them.
 var reservedKeys = []string{
-	"constructor", "hasOwnProperty", "isPrototypeOf", "propertyIsEnumerable", "toLocaleString", "toString", "valueOf",
+	"constructor", "hasOwnProperty", "isPrototypeOf", "propertyIsEnumerable", "prototype",
+	"toLocaleString", "toString", "valueOf",
 }
 
 func (v validator) validateFields() {
