@@ -24,6 +24,7 @@ const (
 const (
 	migrationLockKey = 0x436f756e74 + iota
 	assignmentLockKey
+	reportLockKey
 )
 
 func openPostgres(ctx context.Context, databaseURL string) (*Store, error) {

@@ -1,0 +1,87 @@
+package store
+
+import "gorm.io/gorm/clause"
+
+// ReportEntry is a row of report_entries.
+type ReportEntry struct {
+	IndexID    int64
+	SortKey    string
+	InstanceID string
+	Status     string
+	// StartTime is in microseconds since the Unix epoch.
+	StartTime int64
+	SplitAmount
+}
+
+// SplitAmount is a decimal number as three base 10^10 digits, or the sums of such digits.
+type SplitAmount struct {
+	AmountHigh   int64
+	AmountMiddle int64
+	AmountLow    int64
+}
+
+// ReportLayout is a row of report_layouts.
+type ReportLayout struct {
+	DefinitionID string `gorm:"primaryKey"`
+	IndexIDs     string `gorm:"column:index_ids"`
+}
+
+// LockReportEntries makes concurrent updates of report_entries run one at a time.
+func (q *Queries) LockReportEntries() error {
+	return q.execOnPostgres("SELECT pg_advisory_xact_lock(?)", reportLockKey)
+}
+
+// HasReportChanges reports whether any instance is queued in report_changes.
+func (q *Queries) HasReportChanges() (bool, error) {
+	var hasChanges bool
+	err := q.db.Raw("SELECT EXISTS (SELECT 1 FROM report_changes)").Scan(&hasChanges).Error
+	return hasChanges, err
+}
+
+// DequeueReportChanges deletes the oldest limit changes and returns their instance ids, which may repeat.
+func (q *Queries) DequeueReportChanges(limit int) ([]string, error) {
+	var instanceIDs []string
+	err := q.db.Raw(`DELETE FROM report_changes WHERE id IN (SELECT id FROM report_changes ORDER BY id LIMIT ?)
+		RETURNING instance_id`, limit).Scan(&instanceIDs).Error
+	return instanceIDs, err
+}
+
+// ListReportLayouts returns all rows of report_layouts.
+func (q *Queries) ListReportLayouts() ([]ReportLayout, error) {
+	var layouts []ReportLayout
+	err := q.db.Find(&layouts).Error
+	return layouts, err
+}
+
+// ReplaceReportLayout stores layout and queues every instance of its definition.
+func (q *Queries) ReplaceReportLayout(layout ReportLayout) error {
+	if err := q.db.Clauses(clause.OnConflict{UpdateAll: true}).Create(&layout).Error; err != nil {
+		return err
+	}
+	return q.db.Exec("INSERT INTO report_changes (instance_id) SELECT id FROM instances WHERE definition_id = ?",
+		layout.DefinitionID).Error
+}
+
+// ListReportEntries returns the entries of the given instances, in no order.
+func (q *Queries) ListReportEntries(instanceIDs []string) ([]ReportEntry, error) {
+	var entries []ReportEntry
+	err := q.db.Where("instance_id IN ?", instanceIDs).Find(&entries).Error
+	return entries, err
+}
+
+// DeleteReportEntries deletes entries by primary key.
+func (q *Queries) DeleteReportEntries(entries []ReportEntry) error {
+	for _, entry := range entries {
+		err := q.db.Exec("DELETE FROM report_entries WHERE index_id = ? AND sort_key = ? AND instance_id = ?",
+			entry.IndexID, entry.SortKey, entry.InstanceID).Error
+		if err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// CreateReportEntries inserts entries.
+func (q *Queries) CreateReportEntries(entries []ReportEntry) error {
+	return createRows(q, entries)
+}
