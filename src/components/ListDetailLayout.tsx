@@ -1,8 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useHardwareBack } from '../hooks/useHardwareBack';
+import { useHardwareBackButton } from '../hooks/useHardwareBackButton';
 import { useIsTabletWidth } from '../hooks/useIsTabletWidth';
 import { tokens } from '../theme';
 import { ScreenFrame } from './ScreenFrame';
@@ -25,7 +26,7 @@ export function ListDetailLayout({ children, detail, placeholder, onCloseDetail 
   const isSplit = useIsTabletWidth();
   const insets = useSafeAreaInsets();
   const isListCovered = !isSplit && !!detail;
-  useHardwareBack(isListCovered, onCloseDetail);
+  useHardwareBackButton(onCloseDetail, useIsFocused() && isListCovered);
 
   return (
     <View className="flex-1 flex-row">

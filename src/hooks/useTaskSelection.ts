@@ -40,7 +40,7 @@ export function useTaskSelection(tasks: readonly Task[]) {
     toggleTask,
     selectAllAtStep,
     startSelecting: () => setCheckedIds([]),
-    stopSelecting: useCallback(() => setCheckedIds(undefined), []),
+    stopSelecting: () => setCheckedIds(undefined),
   };
 }
 

@@ -13,7 +13,7 @@ export type BulkCheck = { values: FieldValues } | { reason: string };
 
 /** Checks whether `task` can take the path `pathId` without any input from the user. */
 export function checkBulkTask(task: TaskDetail, pathId: string, userId: string): BulkCheck {
-  if (task.claimedBy && task.claimedBy.id !== userId) {
+  if (task.claimedBy && ![userId, task.onBehalfOf?.id].includes(task.claimedBy.id)) {
     return { reason: `${task.claimedBy.displayName} has claimed this task.` };
   }
   const { fields, paths } = task.form;

@@ -1,4 +1,4 @@
-import type { FieldValues, FormField } from '../api/api.types';
+import type { FieldValues, FormField, Path } from '../api/api.types';
 import { getTableRows, isComputedField, isEmptyValue, listOperandKeys, type FieldErrors } from './fields';
 
 /** The key of the comment in field errors. */
@@ -72,4 +72,10 @@ export function findFirstErrorKey(fields: readonly FormField[], errors: FieldErr
 /** The ids in an attachment field's value. */
 export function getAttachmentIds(value: unknown): string[] {
   return Array.isArray(value) ? value.filter((id) => typeof id === 'string') : [];
+}
+
+export const MAX_COMMENT_LENGTH = 4000;
+
+export function validateComment(comment: string, path: Path): string | undefined {
+  return path.requiresComment && comment.trim() === '' ? `Add a comment to choose “${path.name}”` : undefined;
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { FormField } from '../../api/api.types';
 import { useDraftAttachments } from '../../hooks/useDrafts';
 import { evaluateForm } from '../../lib/fields';
-import { COMMENT_KEY, dependsOnInput, isEditableField } from '../../lib/formInput';
+import { COMMENT_KEY, dependsOnInput, isEditableField, MAX_COMMENT_LENGTH } from '../../lib/formInput';
 import { LabeledInput, RowGroup, SectionHeading, ValueRow } from '..';
 import { AttachmentRows } from '../values/AttachmentRows';
 import { FieldValueRows } from '../values/FieldValueRows';
@@ -74,8 +74,6 @@ function EditableBody({ subject }: { subject: FormSubject }) {
     </>
   );
 }
-
-const MAX_COMMENT_LENGTH = 4000;
 
 function CommentInput() {
   const { registerAnchor } = useFormSession();

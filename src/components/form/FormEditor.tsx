@@ -80,7 +80,7 @@ function EditorContent({ subject, blockingMessage, onDone, onDiscarded, children
           {!isReadOnly && (
             <PathButtons
               paths={form.paths}
-              subjectTitle={subject.instance?.title ?? subject.workflowName}
+              subjectText={`“${subject.instance?.title ?? subject.workflowName}”`}
               activePath={activePath}
               onValidate={validatePath}
               onSubmit={submitPath}

@@ -9,8 +9,8 @@ const MAX_BUTTON_COUNT = 3;
 
 interface PathButtonsProps {
   paths: readonly Path[];
-  /** Names what a destructive path applies to. */
-  subjectTitle: string;
+  /** Names what a destructive path applies to: a quoted title, or "3 tasks". */
+  subjectText: string;
   /** The path that is being submitted. */
   activePath?: Path;
   onValidate: (path: Path) => boolean;
@@ -18,7 +18,7 @@ interface PathButtonsProps {
 }
 
 /** The first path sits at the trailing edge. Beyond three, the others move into a menu. */
-export function PathButtons({ paths, subjectTitle, activePath, onValidate, onSubmit }: PathButtonsProps) {
+export function PathButtons({ paths, subjectText, activePath, onValidate, onSubmit }: PathButtonsProps) {
   const isOffline = useIsOffline();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [confirmation, setConfirmation] = useState<{ path: Path; isOpen: boolean }>();
@@ -86,7 +86,7 @@ export function PathButtons({ paths, subjectTitle, activePath, onValidate, onSub
           }}
           icon="alert-circle-outline"
           title={`${confirmation.path.name}?`}
-          message={`This decides “${subjectTitle}” and can’t be undone.`}
+          message={`This decides ${subjectText} and can’t be undone.`}
           confirmLabel={`Yes, ${confirmation.path.name.toLowerCase()}`}
           cancelLabel="Go back"
           isDestructive

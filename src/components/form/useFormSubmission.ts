@@ -8,14 +8,14 @@ import { useReauthentication } from '../../hooks/useReauthentication';
 import { useShowToast } from '../../hooks/useShowToast';
 import { createId } from '../../lib/createId';
 import { buildSubmissionValues, validateFormValues, type FieldErrors } from '../../lib/fields';
-import { COMMENT_KEY } from '../../lib/formInput';
+import { COMMENT_KEY, validateComment } from '../../lib/formInput';
 import type { PendingSubmission } from '../../store/work/work.types';
 import type { FormInput, FormSubject } from './FormSession';
 
 function validateInput({ form }: FormSubject, { values, comment }: FormInput, path: Path): FieldErrors {
   const errors = validateFormValues(form.fields, values, path);
-  if (path.requiresComment && comment.trim() === '')
-    errors[COMMENT_KEY] = `Add a comment to choose “${path.name}”`;
+  const commentError = validateComment(comment, path);
+  if (commentError) errors[COMMENT_KEY] = commentError;
   return errors;
 }
 

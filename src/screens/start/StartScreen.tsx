@@ -17,6 +17,7 @@ import {
 import { AccountTabHeader } from '../../components/AccountTabHeader';
 import { ScanCard } from '../../components/start/ScanCard';
 import { StartDrafts } from '../../components/start/StartDrafts';
+import { SyncBanners } from '../../components/sync/SyncBanners';
 import { useDefinitions } from '../../hooks/useDefinitions';
 import { useStartDrafts } from '../../hooks/useDrafts';
 import { groupStartableWorkflows, matchesSearch, type ApplicationGroup } from '../../lib/startMenu';
@@ -76,6 +77,7 @@ export function StartScreen({ navigation }: TabScreenProps<'Start'>) {
         source={definitions}
         header={
           <>
+            <SyncBanners updatedAt={definitions.updatedAt} />
             <ScanCard onPress={() => navigation.navigate('Scanner')} />
             <SearchField label="Search workflows" value={searchText} onChangeText={setSearchText} />
             <StartDrafts
