@@ -12,6 +12,7 @@ import (
 	"countersign/internal/auth"
 	"countersign/internal/config"
 	"countersign/internal/delivery"
+	"countersign/internal/engine"
 	"countersign/internal/httpapi"
 	"countersign/internal/mail"
 	"countersign/internal/notification"
@@ -40,6 +41,7 @@ type App struct {
 	Options
 	Store  *store.Store
 	Auth   *auth.Service
+	Engine *engine.Engine
 	Users  *user.Service
 	Feed   *notification.Feed
 	Hub    *notification.Hub
@@ -77,9 +79,15 @@ func (a *App) buildServices() error {
 		PasswordCost:     a.PasswordCost,
 		AllowRedirectURI: a.AllowRedirectURI,
 	})
+	a.Hub = notification.NewHub()
+	a.Engine = engine.New(engine.Options{
+		Store:    a.Store,
+		Now:      a.Now,
+		Reauth:   a.Auth,
+		Listener: func(change engine.Change) { a.Hub.Publish(notification.Change(change)) },
+	})
 	a.Users = &user.Service{Store: a.Store}
 	a.Feed = notification.NewFeed(a.Store, a.Now)
-	a.Hub = notification.NewHub()
 	return a.buildBackground()
 }
 
@@ -89,6 +97,7 @@ func (a *App) NewHandler() (http.Handler, error) {
 		Config: a.Config,
 		Logger: a.Logger,
 		Auth:   a.Auth,
+		Engine: a.Engine,
 		Users:  a.Users,
 		Feed:   a.Feed,
 		Hub:    a.Hub,

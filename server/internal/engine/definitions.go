@@ -74,7 +74,7 @@ func (e *Engine) ApplyDefinitions(ctx context.Context, files []DefinitionFile) (
 				return fmt.Errorf("%s: %w", files[index].Name, err)
 			}
 		}
-		return nil
+		return e.checkReportIDs(q)
 	})
 	if err != nil {
 		return nil, err
@@ -103,6 +103,24 @@ func (e *Engine) applyDefinition(q *store.Queries, definition *workflow.Definiti
 	})
 }
 
+// checkReportIDs refuses a report id that two workflows use, because the API finds a report by id alone.
+func (e *Engine) checkReportIDs(q *store.Queries) error {
+	definitions, err := e.listDefinitions(q)
+	if err != nil {
+		return err
+	}
+	workflowIDsByReportID := make(map[string]string)
+	for _, definition := range definitions {
+		for _, report := range definition.Reports {
+			if workflowID, isDuplicate := workflowIDsByReportID[report.ID]; isDuplicate {
+				return fmt.Errorf("duplicate report id %q in the workflows %q and %q", report.ID, workflowID, definition.ID)
+			}
+			workflowIDsByReportID[report.ID] = definition.ID
+		}
+	}
+	return nil
+}
+
 // RetireDefinition stops new instances of a workflow. Active ones continue.
 func (e *Engine) RetireDefinition(ctx context.Context, id string) error {
 	err := e.options.Store.Write(ctx, func(q *store.Queries) error { return q.SetDefinitionRetired(id, true) })
@@ -111,7 +129,10 @@ func (e *Engine) RetireDefinition(ctx context.Context, id string) error {
 
 // ListDefinitions returns all workflows, retired ones too, by id.
 func (e *Engine) ListDefinitions(ctx context.Context) ([]CurrentDefinition, error) {
-	q := e.options.Store.Read(ctx)
+	return e.listDefinitions(e.options.Store.Read(ctx))
+}
+
+func (e *Engine) listDefinitions(q *store.Queries) ([]CurrentDefinition, error) {
 	rows, err := q.ListDefinitions()
 	if err != nil {
 		return nil, err

@@ -13,11 +13,16 @@ func (h *handlers) GetProfile(ctx context.Context, _ api.GetProfileRequestObject
 	if err != nil {
 		return nil, err
 	}
+	isWorkflowOwner, err := h.Engine.OwnsWorkflow(ctx, caller)
+	if err != nil {
+		return nil, err
+	}
 	return api.GetProfile200JSONResponse{
-		ID:          caller.UserID,
-		Email:       caller.Email,
-		DisplayName: caller.DisplayName,
-		HasPassword: hasPassword,
+		ID:              caller.UserID,
+		Email:           caller.Email,
+		DisplayName:     caller.DisplayName,
+		HasPassword:     hasPassword,
+		IsWorkflowOwner: isWorkflowOwner,
 	}, nil
 }
 

@@ -14,6 +14,7 @@ import (
 
 	"countersign/internal/auth"
 	"countersign/internal/config"
+	"countersign/internal/engine"
 	"countersign/internal/httpapi/api"
 	"countersign/internal/notification"
 	"countersign/internal/problem"
@@ -29,6 +30,7 @@ type Dependencies struct {
 	Config config.Config
 	Logger *slog.Logger
 	Auth   *auth.Service
+	Engine *engine.Engine
 	Users  *user.Service
 	Feed   *notification.Feed
 	Hub    *notification.Hub
