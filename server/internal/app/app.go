@@ -16,6 +16,7 @@ import (
 	"countersign/internal/httpapi"
 	"countersign/internal/mail"
 	"countersign/internal/notification"
+	"countersign/internal/report"
 	"countersign/internal/store"
 	"countersign/internal/user"
 )
@@ -39,13 +40,14 @@ type Options struct {
 // App holds the open database and the services on it.
 type App struct {
 	Options
-	Store  *store.Store
-	Auth   *auth.Service
-	Engine *engine.Engine
-	Users  *user.Service
-	Feed   *notification.Feed
-	Hub    *notification.Hub
-	Outbox *delivery.Outbox
+	Store   *store.Store
+	Auth    *auth.Service
+	Engine  *engine.Engine
+	Users   *user.Service
+	Feed    *notification.Feed
+	Hub     *notification.Hub
+	Outbox  *delivery.Outbox
+	Reports *report.Service
 
 	background
 }
@@ -88,19 +90,21 @@ func (a *App) buildServices() error {
 	})
 	a.Users = &user.Service{Store: a.Store}
 	a.Feed = notification.NewFeed(a.Store, a.Now)
+	a.Reports = report.NewService(a.Store, a.Engine)
 	return a.buildBackground()
 }
 
 // NewHandler returns the HTTP handler of the API and the pages.
 func (a *App) NewHandler() (http.Handler, error) {
 	return httpapi.NewHandler(httpapi.Dependencies{
-		Config: a.Config,
-		Logger: a.Logger,
-		Auth:   a.Auth,
-		Engine: a.Engine,
-		Users:  a.Users,
-		Feed:   a.Feed,
-		Hub:    a.Hub,
+		Config:  a.Config,
+		Logger:  a.Logger,
+		Auth:    a.Auth,
+		Engine:  a.Engine,
+		Users:   a.Users,
+		Feed:    a.Feed,
+		Hub:     a.Hub,
+		Reports: a.Reports,
 
 		PingDatabase:      a.Store.Ping,
 		ObserveRequest:    a.observeRequest,

@@ -86,6 +86,10 @@ func (a *App) RunBackground(ctx context.Context) error {
 		a.runner.Run(ctx, redisClient)
 		return nil
 	})
+	group.Go(func() error {
+		a.Reports.RunUpdates(ctx, a.Logger)
+		return nil
+	})
 	if a.relay != nil {
 		group.Go(func() error {
 			a.relay.Run(ctx, redisClient)

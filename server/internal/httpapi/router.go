@@ -18,6 +18,7 @@ import (
 	"countersign/internal/httpapi/api"
 	"countersign/internal/notification"
 	"countersign/internal/problem"
+	"countersign/internal/report"
 	"countersign/internal/user"
 )
 
@@ -27,13 +28,14 @@ var errRouteNotFound = problem.New(problem.CodeNotFound, "Nothing is at this add
 
 // Dependencies are the services behind the handlers.
 type Dependencies struct {
-	Config config.Config
-	Logger *slog.Logger
-	Auth   *auth.Service
-	Engine *engine.Engine
-	Users  *user.Service
-	Feed   *notification.Feed
-	Hub    *notification.Hub
+	Config  config.Config
+	Logger  *slog.Logger
+	Auth    *auth.Service
+	Engine  *engine.Engine
+	Users   *user.Service
+	Reports *report.Service
+	Feed    *notification.Feed
+	Hub     *notification.Hub
 
 	PingDatabase func(ctx context.Context) error
 	// ObserveRequest receives the route template, which is empty if no route matched.
