@@ -11,6 +11,8 @@ import { createFakeServices, type FakeServices } from '../fakes/createFakeServic
 import { openStubSocket, type StubServer } from './StubServer';
 
 type Disk = Map<string, Map<string, string>>;
+/** Adjusts the fakes before the app starts. */
+type PrepareDevice = (services: FakeServices) => void;
 
 /** A simulated device whose data layer is running and talks to `StubServer` instances. */
 export class TestDevice {
@@ -19,11 +21,16 @@ export class TestDevice {
   private disk: Disk = new Map();
   private lease?: RuntimeLease;
 
-  /** `initialRows` is the content of key-value storage before the first launch. */
-  static async start(initialRows: Record<string, string> = {}): Promise<TestDevice> {
+  /** `initialDisk` holds the rows of each named store before the first launch. */
+  static async start(
+    initialDisk: Record<string, Record<string, string>> = {},
+    prepare?: PrepareDevice,
+  ): Promise<TestDevice> {
     const device = new TestDevice();
-    device.disk.set('storage', new Map(Object.entries(initialRows)));
-    await device.launch();
+    device.disk = new Map(
+      Object.entries(initialDisk).map(([name, rows]) => [name, new Map(Object.entries(rows))]),
+    );
+    await device.launch(prepare);
     return device;
   }
 
@@ -61,7 +68,7 @@ export class TestDevice {
   }
 
   /** Kills the process, losing whatever has not reached storage, and launches it again. */
-  async restart(prepare?: (services: FakeServices) => void): Promise<void> {
+  async restart(prepare?: PrepareDevice): Promise<void> {
     const wasConnected = this.services.network.isConnected();
     // The old process keeps the old disk, so nothing that it writes from now on is seen.
     this.disk = new Map([...this.disk].map(([name, rows]) => [name, new Map(rows)]));
@@ -78,7 +85,7 @@ export class TestDevice {
     this.lease = undefined;
   }
 
-  private async launch(prepare?: (services: FakeServices) => void): Promise<void> {
+  private async launch(prepare?: PrepareDevice): Promise<void> {
     this.services = createFakeServices({
       openRowStore: (name) => this.disk.get(name) ?? this.disk.set(name, new Map()).get(name)!,
     });

@@ -89,7 +89,7 @@ export function OutboxScreen({ navigation }: AppScreenProps<'Outbox'>) {
           icon="trash-outline"
           title={discardTarget.kind === 'comment' ? 'Discard this comment?' : 'Discard this draft?'}
           message={describeDiscard(discardTarget)}
-          confirmLabel="Discard"
+          confirmLabel="Yes, discard"
           cancelLabel="Keep"
           onConfirm={() => confirmDiscard(discardTarget)}
           onClose={() => setIsConfirmingDiscard(false)}
