@@ -24,7 +24,10 @@ function Sheets({ visibleTitles, isHidden = false }: { visibleTitles: string[]; 
   );
 }
 
-const finishAnimations = () => act(() => jest.advanceTimersByTimeAsync(1000));
+/** Closing, native dismissal and opening each start their timer after a render. */
+async function finishAnimations() {
+  for (let phase = 0; phase < 3; phase += 1) await act(() => jest.advanceTimersByTimeAsync(500));
+}
 
 async function renderFirstSheet() {
   render(<Sheets visibleTitles={['First']} />, { wrapper: UiProviders });
