@@ -9,6 +9,7 @@ import (
 	"net/http"
 	"time"
 
+	"countersign/internal/attachment"
 	"countersign/internal/auth"
 	"countersign/internal/config"
 	"countersign/internal/delivery"
@@ -40,14 +41,15 @@ type Options struct {
 // App holds the open database and the services on it.
 type App struct {
 	Options
-	Store   *store.Store
-	Auth    *auth.Service
-	Engine  *engine.Engine
-	Users   *user.Service
-	Feed    *notification.Feed
-	Hub     *notification.Hub
-	Outbox  *delivery.Outbox
-	Reports *report.Service
+	Store       *store.Store
+	Auth        *auth.Service
+	Engine      *engine.Engine
+	Users       *user.Service
+	Feed        *notification.Feed
+	Hub         *notification.Hub
+	Outbox      *delivery.Outbox
+	Reports     *report.Service
+	Attachments *attachment.Service
 
 	background
 }
@@ -86,25 +88,31 @@ func (a *App) buildServices() error {
 		Store:    a.Store,
 		Now:      a.Now,
 		Reauth:   a.Auth,
-		Listener: func(change engine.Change) { a.Hub.Publish(notification.Change(change)) },
+		Listener: a.publishChange,
 	})
 	a.Users = &user.Service{Store: a.Store}
 	a.Feed = notification.NewFeed(a.Store, a.Now)
 	a.Reports = report.NewService(a.Store, a.Engine)
+	directory, err := attachment.OpenDirectory(a.Config.DataDirectory)
+	if err != nil {
+		return err
+	}
+	a.Attachments = attachment.NewService(a.Store, directory, a.Engine, a.Now)
 	return a.buildBackground()
 }
 
 // NewHandler returns the HTTP handler of the API and the pages.
 func (a *App) NewHandler() (http.Handler, error) {
 	return httpapi.NewHandler(httpapi.Dependencies{
-		Config:  a.Config,
-		Logger:  a.Logger,
-		Auth:    a.Auth,
-		Engine:  a.Engine,
-		Users:   a.Users,
-		Feed:    a.Feed,
-		Hub:     a.Hub,
-		Reports: a.Reports,
+		Config:      a.Config,
+		Logger:      a.Logger,
+		Auth:        a.Auth,
+		Engine:      a.Engine,
+		Users:       a.Users,
+		Feed:        a.Feed,
+		Hub:         a.Hub,
+		Reports:     a.Reports,
+		Attachments: a.Attachments,
 
 		PingDatabase:      a.Store.Ping,
 		ObserveRequest:    a.observeRequest,

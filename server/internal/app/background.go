@@ -10,13 +10,18 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"countersign/internal/delivery"
+	"countersign/internal/engine"
 	"countersign/internal/jobs"
 	"countersign/internal/mail"
 	"countersign/internal/metrics"
 	"countersign/internal/notification"
+	"countersign/internal/webhook"
 )
 
-const cleanupInterval = time.Hour
+const (
+	dueTaskInterval = 15 * time.Second
+	cleanupInterval = time.Hour
+)
 
 // background holds the parts that only a serving process runs.
 type background struct {
@@ -42,6 +47,7 @@ func (a *App) buildBackground() (err error) {
 		Logger:       a.Logger,
 		PollInterval: a.JobPollInterval,
 		PeriodicJobs: []jobs.PeriodicJob{
+			{Name: "process_due_tasks", Interval: dueTaskInterval, Run: a.Engine.ProcessDueTasks},
 			{Name: "delete_expired", Interval: cleanupInterval, Run: a.deleteExpired},
 		},
 	})
@@ -65,8 +71,14 @@ func (a *App) buildOutbox() (*delivery.Outbox, error) {
 		}
 		sender = smtpSender
 	}
+	webhookClient, err := webhook.NewClient(a.Config.WebhookURLs, a.Config.WebhookSecret)
+	if err != nil {
+		return nil, fmt.Errorf("COUNTERSIGN_WEBHOOK_URLS or COUNTERSIGN_WEBHOOK_SECRET: %w", err)
+	}
 	composer := mail.Composer{OrganizationName: a.Config.OrganizationName, BaseURL: a.Config.BaseURL()}
 	return delivery.NewOutbox(a.Store, a.Now, a.Logger,
+		delivery.NotificationMail{Store: a.Store, Engine: a.Engine, Composer: composer, Sender: sender},
+		delivery.Webhooks{Store: a.Store, Engine: a.Engine, Client: webhookClient},
 		delivery.PasswordMail{Store: a.Store, Auth: a.Auth, Composer: composer, Sender: sender},
 	), nil
 }
@@ -110,6 +122,14 @@ func (a *App) serveMetrics(ctx context.Context) error {
 	return ServeHTTP(ctx, listener, a.metrics.NewHandler(), a.Logger)
 }
 
+func (a *App) publishChange(change engine.Change) {
+	if a.relay != nil {
+		a.relay.Publish(notification.Change(change))
+	} else {
+		a.Hub.Publish(notification.Change(change))
+	}
+}
+
 func (a *App) observeRequest(method, route string, status int, duration time.Duration) {
 	if a.metrics != nil {
 		a.metrics.ObserveRequest(method, route, status, duration)
@@ -117,5 +137,5 @@ func (a *App) observeRequest(method, route string, status int, duration time.Dur
 }
 
 func (a *App) deleteExpired(ctx context.Context) error {
-	return errors.Join(a.Auth.DeleteExpired(ctx), a.Feed.DeleteExpired(ctx))
+	return errors.Join(a.Auth.DeleteExpired(ctx), a.Feed.DeleteExpired(ctx), a.Attachments.DeleteExpired(ctx))
 }

@@ -158,7 +158,7 @@ func (s *eventSocket) sendEvent(event *notification.Event) error {
 		return s.writeMessage(api.LiveEvent{
 			Type:         api.LiveEventTypeNotification,
 			InstanceID:   &event.InstanceID,
-			Notification: new(convertNotification(*event.Notification)),
+			Notification: new(renderNotification(*event.Notification)),
 		})
 	case event.InstanceID != "":
 		return s.writeMessage(api.LiveEvent{Type: api.LiveEventTypeInstanceChanged, InstanceID: &event.InstanceID})

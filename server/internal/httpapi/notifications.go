@@ -25,7 +25,7 @@ func (h *handlers) ListNotifications(ctx context.Context, request api.ListNotifi
 	rows, nextCursor := splitPage(rows, pageSize, func(row store.Notification) string { return row.ID })
 	items := make([]api.NotificationItem, len(rows))
 	for index, row := range rows {
-		items[index] = convertNotification(row)
+		items[index] = renderNotification(row)
 	}
 	return api.ListNotifications200JSONResponse{Items: items, NextCursor: nextCursor, UnreadCount: unreadCount}, nil
 }
@@ -48,7 +48,7 @@ func (h *handlers) UnregisterDevice(ctx context.Context, request api.UnregisterD
 	return api.UnregisterDevice204Response{}, h.Feed.UnregisterDevice(ctx, caller, request.Body.DeviceID)
 }
 
-func convertNotification(row store.Notification) api.NotificationItem {
+func renderNotification(row store.Notification) api.NotificationItem {
 	return api.NotificationItem{
 		ID:         row.ID,
 		Kind:       api.NotificationItemKind(row.Kind),

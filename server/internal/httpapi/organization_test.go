@@ -11,6 +11,7 @@ import (
 
 	"github.com/stretchr/testify/require"
 
+	"countersign/internal/app"
 	"countersign/internal/engine"
 	"countersign/internal/httpapi/api"
 	"countersign/internal/httpapi/apitest"
@@ -28,10 +29,10 @@ type organization struct {
 	tomas, mira, zoe, priya, ben, ada, otto *apitest.Client
 }
 
-func newOrganization(t *testing.T) *organization {
+func newOrganization(t *testing.T, configure ...func(*app.Options)) *organization {
 	t.Helper()
 	t.Parallel()
-	o := &organization{Server: apitest.NewServer(t), t: t}
+	o := &organization{Server: apitest.NewServer(t, configure...), t: t}
 	o.mira = o.AddUser(apitest.User{Name: "Mira Okafor", Groups: []string{"staff"}})
 	o.tomas = o.AddUser(apitest.User{Name: "Tomas Lind", Groups: []string{"staff"}, Manager: o.mira})
 	o.zoe = o.AddUser(apitest.User{Name: "Zoe Park", Groups: []string{"staff", "finance"}, Manager: o.mira})

@@ -12,6 +12,7 @@ import (
 	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
 
+	"countersign/internal/attachment"
 	"countersign/internal/auth"
 	"countersign/internal/config"
 	"countersign/internal/engine"
@@ -28,14 +29,15 @@ var errRouteNotFound = problem.New(problem.CodeNotFound, "Nothing is at this add
 
 // Dependencies are the services behind the handlers.
 type Dependencies struct {
-	Config  config.Config
-	Logger  *slog.Logger
-	Auth    *auth.Service
-	Engine  *engine.Engine
-	Users   *user.Service
-	Reports *report.Service
-	Feed    *notification.Feed
-	Hub     *notification.Hub
+	Config      config.Config
+	Logger      *slog.Logger
+	Auth        *auth.Service
+	Engine      *engine.Engine
+	Users       *user.Service
+	Reports     *report.Service
+	Feed        *notification.Feed
+	Hub         *notification.Hub
+	Attachments *attachment.Service
 
 	PingDatabase func(ctx context.Context) error
 	// ObserveRequest receives the route template, which is empty if no route matched.

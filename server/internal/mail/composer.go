@@ -2,7 +2,6 @@ package mail
 
 import (
 	"net/url"
-	"strings"
 	"time"
 )
 
@@ -28,9 +27,10 @@ type Instance struct {
 
 // Task describes the task that a message is about.
 type Task struct {
-	ID       string
-	StepName string
-	DueAt    *time.Time
+	ID            string
+	StepName      string
+	InitiatorName string
+	DueAt         *time.Time
 }
 
 // ComposeTaskAssigned announces a new task.
@@ -38,22 +38,23 @@ func (c Composer) ComposeTaskAssigned(recipient Recipient, instance Instance, ta
 	return c.composeTask(recipient, instance, task, "New task", "This task is waiting for you in your Inbox.")
 }
 
-// ComposeTaskDue is the reminder for a task that has reached its due time.
-func (c Composer) ComposeTaskDue(recipient Recipient, instance Instance, task Task) (Message, error) {
-	return c.composeTask(recipient, instance, task, "Task due", "This task is now due and is still waiting for you.")
+// ComposeTaskDue is the reminder for a task that has reached its due time. summary says whether it
+// was escalated.
+func (c Composer) ComposeTaskDue(recipient Recipient, instance Instance, task Task, summary string) (Message, error) {
+	return c.composeTask(recipient, instance, task, "Task due", summary+".")
 }
 
-// ComposeOutcome reports the final status of an instance.
-func (c Composer) ComposeOutcome(recipient Recipient, instance Instance) (Message, error) {
+// ComposeOutcome reports the final status of an instance. summary says who ended it.
+func (c Composer) ComposeOutcome(recipient Recipient, instance Instance, summary string) (Message, error) {
 	return c.render(recipient, content{
 		Subject:     instance.Status + ": " + instance.Title + " (" + instance.Signature + ")",
 		Label:       instance.Status,
 		Heading:     instance.Title,
-		Paragraph:   "This workflow has been " + strings.ToLower(instance.Status) + ". Its history shows who decided what.",
+		Paragraph:   summary + ".",
 		Details:     listInstanceDetails(instance),
 		ActionLabel: "View workflow",
 		ActionURL:   c.buildOpenURL("instanceId", instance.ID),
-		Footer:      "You received this message because you took part in this workflow.",
+		Footer:      "You received this message because you started this workflow.",
 	})
 }
 
@@ -86,7 +87,7 @@ func (c Composer) ComposePasswordReset(recipient Recipient, linkURL string, expi
 }
 
 func (c Composer) composeTask(recipient Recipient, instance Instance, task Task, label, paragraph string) (Message, error) {
-	details := append(listInstanceDetails(instance), detail{"Step", task.StepName})
+	details := append(listInstanceDetails(instance), detail{"Started by", task.InitiatorName}, detail{"Step", task.StepName})
 	if task.DueAt != nil {
 		details = append(details, detail{"Due", task.DueAt.UTC().Format(timeLayout)})
 	}
@@ -98,7 +99,7 @@ func (c Composer) composeTask(recipient Recipient, instance Instance, task Task,
 		Details:     details,
 		ActionLabel: "Open task",
 		ActionURL:   c.buildOpenURL("taskId", task.ID),
-		Footer:      "You received this message because the task is assigned to you.",
+		Footer:      "You received this message because the task was assigned to you.",
 	})
 }
 

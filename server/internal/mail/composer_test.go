@@ -56,7 +56,7 @@ func TestTitleStaysText(t *testing.T) {
 func TestOutcomeMailNamesTheStatusAndLinksToTheInstance(t *testing.T) {
 	instance := mail.Instance{ID: "instance-1", Title: "Pallet jack", Signature: "PR/2027/0142", Status: "Rejected"}
 
-	message, err := composer.ComposeOutcome(recipient, instance)
+	message, err := composer.ComposeOutcome(recipient, instance, "PR/2027/0142 was rejected by Jonas Weber")
 
 	require.NoError(t, err)
 	assert.Equal(t, "Rejected: Pallet jack (PR/2027/0142)", message.Subject)
