@@ -90,7 +90,6 @@ func (a *App) buildServices() error {
 		Reauth:   a.Auth,
 		Listener: a.publishChange,
 	})
-	a.Users = &user.Service{Store: a.Store}
 	a.Feed = notification.NewFeed(a.Store, a.Now)
 	a.Reports = report.NewService(a.Store, a.Engine)
 	directory, err := attachment.OpenDirectory(a.Config.DataDirectory)
@@ -98,6 +97,7 @@ func (a *App) buildServices() error {
 		return err
 	}
 	a.Attachments = attachment.NewService(a.Store, directory, a.Engine, a.Now)
+	a.Users = &user.Service{Store: a.Store, Auth: a.Auth, Tasks: a.Engine, Now: a.Now}
 	return a.buildBackground()
 }
 
@@ -114,6 +114,7 @@ func (a *App) NewHandler() (http.Handler, error) {
 		Reports:     a.Reports,
 		Attachments: a.Attachments,
 
+		CanSendMail:       a.Config.SMTPURL != "" || a.MailSender != nil,
 		PingDatabase:      a.Store.Ping,
 		ObserveRequest:    a.observeRequest,
 		HeartbeatInterval: a.HeartbeatInterval,

@@ -96,11 +96,7 @@ func (s *Service) runWithPassword(ctx context.Context, credentials Credentials, 
 	if err != nil {
 		return err
 	}
-	// A client that disconnects must not escape the count.
-	err = s.store.Write(context.WithoutCancel(ctx), func(queries *store.Queries) error {
-		if err := s.checkRateLimit(queries, key); err != nil {
-			return err
-		}
+	err = s.writeWithinRateLimit(ctx, key, func(queries *store.Queries) error {
 		if !isMatch {
 			return s.recordAttempt(queries, key)
 		}

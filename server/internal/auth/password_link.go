@@ -55,10 +55,7 @@ func (s *Service) RequestPasswordReset(ctx context.Context, email, clientAddress
 		return errPasswordsUnused
 	}
 	key := s.newRateLimitKey(resetSubject, clientAddress)
-	return s.store.Write(ctx, func(queries *store.Queries) error {
-		if err := s.checkRateLimit(queries, key); err != nil {
-			return err
-		}
+	return s.writeWithinRateLimit(ctx, key, func(queries *store.Queries) error {
 		if err := s.recordAttempt(queries, key); err != nil {
 			return err
 		}

@@ -1,6 +1,7 @@
 package auth
 
 import (
+	"context"
 	"fmt"
 	"math"
 	"net/netip"
@@ -39,6 +40,20 @@ func (s *Service) checkRateLimit(queries *store.Queries, key store.RateLimitKey)
 			maxAttemptCount, attemptWindow.Minutes(), math.Ceil(retryAfter.Minutes())),
 		RetryAfter: retryAfter,
 	}
+}
+
+// writeWithinRateLimit runs operation in a write transaction unless key has reached the limit.
+// It ignores the cancellation of ctx, so that a client that disconnects is counted too.
+func (s *Service) writeWithinRateLimit(ctx context.Context, key store.RateLimitKey, operation func(*store.Queries) error) error {
+	return s.store.Write(context.WithoutCancel(ctx), func(queries *store.Queries) error {
+		if err := queries.LockAttempts(key); err != nil {
+			return err
+		}
+		if err := s.checkRateLimit(queries, key); err != nil {
+			return err
+		}
+		return operation(queries)
+	})
 }
 
 func (s *Service) recordAttempt(queries *store.Queries, key store.RateLimitKey) error {

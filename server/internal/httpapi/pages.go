@@ -61,7 +61,10 @@ func (h *handlers) renderPage(c *gin.Context, status int, content page.Page) {
 		writeProblem(c, err)
 		return
 	}
-	c.Data(status, "text/html; charset=utf-8", document)
+	// Not c.Data: it sets Content-Length, and the gzip middleware then labels a short, uncompressed body as gzip.
+	c.Header("Content-Type", "text/html; charset=utf-8")
+	c.Status(status)
+	_, _ = c.Writer.Write(document)
 }
 
 func (h *handlers) renderError(c *gin.Context, title string, err error) {

@@ -95,5 +95,5 @@ func (h *handlers) getSignInURL(c *gin.Context) string {
 }
 
 func (h *handlers) canMailResetLinks() bool {
-	return h.Config.SMTPURL != "" && !h.Auth.UsesOIDC()
+	return h.CanSendMail && !h.Auth.UsesOIDC()
 }

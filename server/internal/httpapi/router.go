@@ -44,6 +44,7 @@ type Dependencies struct {
 	ObserveRequest func(method, route string, status int, duration time.Duration)
 	// HeartbeatInterval applies to /events. Zero selects the default.
 	HeartbeatInterval time.Duration
+	CanSendMail       bool
 }
 
 // handlers implements api.StrictServerInterface, with one file for each area of the API.

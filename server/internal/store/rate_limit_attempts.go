@@ -14,6 +14,11 @@ type rateLimitAttempt struct {
 	ExpiresAt time.Time
 }
 
+// LockAttempts makes the transactions that check and count attempts of key run one at a time.
+func (q *Queries) LockAttempts(key RateLimitKey) error {
+	return q.execOnPostgres("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", key.SubjectHash+key.Address)
+}
+
 // RecordAttempt counts one attempt until expiresAt.
 func (q *Queries) RecordAttempt(key RateLimitKey, expiresAt time.Time) error {
 	return q.db.Create(&rateLimitAttempt{ID: NewID(), RateLimitKey: key, ExpiresAt: expiresAt}).Error

@@ -26,21 +26,33 @@ type UserGroup struct {
 
 // CreateUser inserts user as a member of groups.
 func (q *Queries) CreateUser(user *User, groups []string) error {
-	user.SearchText = FoldSearchText(user.DisplayName, user.Email)
-	if err := q.db.Create(user).Error; err != nil {
+	if err := q.CreateUsers([]User{*user}); err != nil {
 		return err
 	}
 	return q.SetUserGroups(user.ID, groups)
 }
 
+// CreateUsers inserts users, without groups, and fills in their SearchText.
+func (q *Queries) CreateUsers(users []User) error {
+	for index, user := range users {
+		users[index].SearchText = FoldSearchText(user.DisplayName, user.Email)
+	}
+	return q.db.Create(&users).Error
+}
+
 // SetUserGroups replaces the groups of a user. groups has no duplicates.
 func (q *Queries) SetUserGroups(userID string, groups []string) error {
-	if err := q.db.Exec("DELETE FROM user_groups WHERE user_id = ?", userID).Error; err != nil || len(groups) == 0 {
-		return err
-	}
 	memberships := make([]UserGroup, len(groups))
 	for index, group := range groups {
 		memberships[index] = UserGroup{UserID: userID, GroupName: group}
+	}
+	return q.ReplaceMemberships([]string{userID}, memberships)
+}
+
+// ReplaceMemberships replaces all memberships of userIDs.
+func (q *Queries) ReplaceMemberships(userIDs []string, memberships []UserGroup) error {
+	if err := q.db.Exec("DELETE FROM user_groups WHERE user_id IN ?", userIDs).Error; err != nil || len(memberships) == 0 {
+		return err
 	}
 	return q.db.Create(&memberships).Error
 }

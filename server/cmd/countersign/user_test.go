@@ -1,0 +1,84 @@
+package main
+
+import (
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+)
+
+func TestUserAddWithoutAPasswordPrintsAnInvitation(t *testing.T) {
+	useEmptyDatabase(t)
+	t.Setenv("COUNTERSIGN_PUBLIC_URL", "https://portal.example/flow")
+
+	output := requireCommand(t, "user", "add", "--email", "mira@example.com", "--name", "Mira Okafor")
+
+	assert.Contains(t, output, "https://portal.example/flow/auth/set-password?token=")
+}
+
+func TestUserAddWithAPasswordMakesAnActiveUser(t *testing.T) {
+	useEmptyDatabase(t)
+
+	output, err := executeCommand(t, "a long password\n",
+		"user", "add", "--email", "mira@example.com", "--name", "Mira Okafor", "--groups", "staff,finance", "--password-stdin")
+
+	require.NoError(t, err)
+	assert.Equal(t, "Added mira@example.com.\n", output)
+	assert.Regexp(t, `mira@example.com +Mira Okafor +finance,staff +- +active`, requireCommand(t, "user", "list"))
+}
+
+func TestReadPasswordRemovesOnlyTheLineBreak(t *testing.T) {
+	password, err := readPassword(strings.NewReader(" two words \r\n"))
+
+	require.NoError(t, err)
+	assert.Equal(t, " two words ", password)
+}
+
+func TestUserImportCountsItsChanges(t *testing.T) {
+	useEmptyDatabase(t)
+
+	assert.Contains(t, requireCommand(t, "user", "import", userListPath, "--dry-run"), "6 to add")
+	assert.Contains(t, requireCommand(t, "user", "import", userListPath), "6 added")
+	assert.Contains(t, requireCommand(t, "user", "import", userListPath), "0 added, 0 updated, 6 unchanged")
+}
+
+func TestUserImportNamesFileAndRow(t *testing.T) {
+	useEmptyDatabase(t)
+	path := writeTemporaryFile(t, "staff.csv", "email,name\nmira@example.com,Mira\ntomas,Tomas\n")
+
+	_, err := executeCommand(t, "", "user", "import", path)
+
+	assert.ErrorContains(t, err, "staff.csv:\nrow 3: email \"tomas\" is not an email address")
+}
+
+func TestUserUpdateChangesOnlyTheGivenFlags(t *testing.T) {
+	useEmptyDatabase(t)
+	requireCommand(t, "user", "import", userListPath)
+
+	requireCommand(t, "user", "update", "buyer@harbor.example", "--groups", "")
+
+	assert.Regexp(t, `buyer@harbor.example +Sample, Buyer +- +manager@harbor.example`, requireCommand(t, "user", "list"))
+}
+
+func TestUserIsNamedByArgumentOrFlag(t *testing.T) {
+	useEmptyDatabase(t)
+	requireCommand(t, "user", "import", userListPath)
+
+	requireCommand(t, "user", "disable", "buyer@harbor.example")
+	assert.Regexp(t, `buyer@.*disabled`, requireCommand(t, "user", "list"))
+
+	requireCommand(t, "user", "enable", "--email", "buyer@harbor.example")
+	assert.Regexp(t, `buyer@.*pending`, requireCommand(t, "user", "list"))
+}
+
+func TestInvitePendingLeavesOutDisabledUsers(t *testing.T) {
+	useEmptyDatabase(t)
+	requireCommand(t, "user", "import", userListPath)
+	requireCommand(t, "user", "disable", "buyer@harbor.example")
+
+	output := requireCommand(t, "user", "invite", "--pending")
+
+	assert.Equal(t, 5, strings.Count(output, "?token="))
+	assert.NotContains(t, output, "buyer@")
+}
