@@ -4,8 +4,8 @@ import { SAMPLE_VOICE_URI } from './sampleFiles';
 export interface FakeAudio extends AudioService {
   faults: { isPermissionDenied: boolean };
   isMicrophoneInUse(): boolean;
-  /** Adds `durationMs` to the current recording without waiting. */
-  advanceRecording(durationMs: number): void;
+  /** Sets the length of the current recording, so that a test need not wait for it. */
+  setRecordingDuration(durationMs: number): void;
   /** Pauses the current recording, as a phone call does. */
   interruptRecording(): void;
 }
@@ -61,7 +61,10 @@ export function createFakeAudio(): FakeAudio {
     faults,
     requestPermission: async () => !faults.isPermissionDenied,
     isMicrophoneInUse: () => isInUse,
-    advanceRecording: (durationMs) => void (recordedMs += durationMs),
+    setRecordingDuration(durationMs) {
+      recordedMs = durationMs;
+      resumedAt &&= Date.now();
+    },
     interruptRecording: pause,
     async startRecording() {
       isInUse = true;

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useAccount, useAccountSelector } from '../../../context/AccountContext';
 import { useIsDraftLocked } from '../../hooks/useDrafts';
 import { useShowToast } from '../../hooks/useShowToast';
+import { useStorageFailure } from '../../hooks/useStorageFailure';
 import { AppButton, AppIcon, AppText, ConfirmSheet } from '..';
 
 function useHasEditableDraft(draftId: string): boolean {
@@ -12,7 +13,8 @@ function useHasEditableDraft(draftId: string): boolean {
 }
 
 export function DraftStatus({ draftId }: { draftId: string }) {
-  if (!useHasEditableDraft(draftId)) return null;
+  const { failure } = useStorageFailure();
+  if (!useHasEditableDraft(draftId) || failure) return null;
   return (
     <View className="flex-row items-center gap-1.5 pr-3">
       <AppIcon name="checkmark-circle" size={16} color="textMuted" />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useDraftSubmission, useIsDraftLocked } from '../../hooks/useDrafts';
 import { BottomActionBar, NoticeBanner, ScreenScrollView } from '..';
+import { StorageFailureBanner } from '../sync/SyncBanners';
 import { DiscardDraftButton } from './DraftControls';
 import { FormBody } from './FormBody';
 import { FormSessionContext, type FormSession, type FormSubject } from './FormSession';
@@ -73,6 +74,7 @@ function EditorContent({ subject, blockingMessage, onDone, onDiscarded, children
           </View>
         </ScreenScrollView>
         <BottomActionBar>
+          <StorageFailureBanner />
           {!activePath && submission && <SubmissionNotice submission={submission} />}
           {isReadOnly && !submission && blockingMessage && (
             <NoticeBanner tone="warning" message={blockingMessage} />
