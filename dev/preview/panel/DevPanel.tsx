@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { AppRegistry } from 'react-native';
 
 import type { PreviewServices } from '../createPreviewServices';
+import { CaptureControls } from './CaptureControls';
 import { DeviceControls } from './DeviceControls';
 import { FaultControls } from './FaultControls';
 import { PushControls } from './PushControls';
@@ -20,6 +21,7 @@ function DevPanel({ services }: { services: PreviewServices }) {
         <div>
           <FaultControls />
           <DeviceControls services={services} />
+          <CaptureControls services={services} />
           <PushControls services={services} />
           <IdentityControls services={services} />
         </div>

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 import moment from 'moment';
 
 import { buildField, changeText, FormFixture, pressControl } from '../../../../dev/testing/FormFixture';
@@ -102,7 +102,7 @@ describe('person', () => {
   it('submits the id of the person found by a search', async () => {
     await openPicker();
     changeText('Search by name or email', 'zoe');
-    await waitFor(() => expect(screen.queryByText('Ben Adler')).toBeNull());
+    await waitForElementToBeRemoved(() => screen.queryByText('Ben Adler'));
     await pressControl(/^Zoë Martin/);
     expect(await submitValues()).toEqual({ owner: 'zoe' });
   });
@@ -111,7 +111,7 @@ describe('person', () => {
     await openPicker();
     await fixture.setConnected(false);
     changeText('Search by name or email', 'martin');
-    await waitFor(() => expect(screen.queryByText('Ben Adler')).toBeNull());
+    await waitForElementToBeRemoved(() => screen.queryByText('Ben Adler'));
     expect(screen.getByText('Zoë Martin')).toBeOnTheScreen();
   });
 
