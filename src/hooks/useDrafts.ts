@@ -1,11 +1,13 @@
 import { useMemo } from 'react';
 
 import { useAccountSelector } from '../../context/AccountContext';
+import { selectOpenTaskIds } from '../store/cache/prefetchSlice';
 import type { Draft, DraftAttachment, PendingSubmission } from '../store/work/work.types';
 import {
   findDraftSubmission,
   getTaskWorkState,
   isDraftLocked,
+  listOrphanedDrafts,
   listStartDrafts,
   type TaskWorkState,
 } from '../store/work/workSelectors';
@@ -27,6 +29,13 @@ export function useIsDraftLocked(draftId: string): boolean {
 export function useStartDrafts(): Draft[] {
   const work = useAccountSelector((state) => state.work);
   return useMemo(() => listStartDrafts(work), [work]);
+}
+
+/** Lists the drafts whose task has been completed by, or has moved to, someone else. */
+export function useOrphanedDrafts(): Draft[] {
+  const work = useAccountSelector((state) => state.work);
+  const openTaskIds = useAccountSelector(selectOpenTaskIds);
+  return useMemo(() => (openTaskIds ? listOrphanedDrafts(work, openTaskIds) : []), [work, openTaskIds]);
 }
 
 export function useTaskWorkState(taskId: string): TaskWorkState {

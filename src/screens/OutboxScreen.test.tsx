@@ -105,6 +105,14 @@ it('discards a draft only after a confirmation', async () => {
   await waitFor(() => expect(device.account.drafts.get(draftId)).toBeUndefined());
 });
 
+it('lists a draft whose task has left the Inbox', async () => {
+  saveTestDraft(device.account, { taskId: 'closed-task', title: 'Reach truck' });
+
+  renderOutbox();
+
+  expect(await screen.findByRole('button', { name: 'Discard, Reach truck' })).toBeOnTheScreen();
+});
+
 describe('banners', () => {
   it('say when the content was last updated and how much is waiting', async () => {
     device.services.network.setConnected(false);

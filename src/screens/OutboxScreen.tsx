@@ -9,32 +9,63 @@ import {
   StackHeader,
   StateMessage,
 } from '../components';
+import { OrphanedDraftCard } from '../components/sync/OrphanedDraftCard';
 import { type OutboxActions, OutboxCard } from '../components/sync/OutboxCard';
 import { OfflineBanner, StorageFailureBanner } from '../components/sync/SyncBanners';
+import { useOrphanedDrafts } from '../hooks/useDrafts';
 import { useOutboxItems } from '../hooks/useOutbox';
 import { useReauthentication } from '../hooks/useReauthentication';
 import type { AppScreenProps } from '../navigation/types';
-import type { OutboxItem } from '../store/work/work.types';
+import type { Draft, OutboxItem } from '../store/work/work.types';
 
 const MAX_SENT_ITEM_COUNT = 20;
 
-function describeDiscard(item: OutboxItem): string {
-  const loss =
+interface DiscardRequest {
+  title: string;
+  message: string;
+  discard(): Promise<void>;
+}
+
+function describeDraftDiscard({ title }: Pick<Draft, 'title'>) {
+  return {
+    title: 'Discard this draft?',
+    message: `Your answers and attachments for “${title}” are deleted from this device.`,
+  };
+}
+
+function describeItemDiscard(item: OutboxItem) {
+  const { title, message } =
     item.kind === 'comment'
-      ? `Your comment on “${item.title}” is deleted from this device.`
-      : `Your answers and attachments for “${item.title}” are deleted from this device.`;
+      ? {
+          title: 'Discard this comment?',
+          message: `Your comment on “${item.title}” is deleted from this device.`,
+        }
+      : describeDraftDiscard(item);
   const isOutcomeUnknown = item.failure !== undefined && !item.failure.isRefusal;
-  return isOutcomeUnknown ? `${loss} The server may already have received it.` : loss;
+  return {
+    title,
+    message: isOutcomeUnknown ? `${message} The server may already have received it.` : message,
+  };
 }
 
 export function OutboxScreen({ navigation }: AppScreenProps<'Outbox'>) {
   const { drafts, outbox } = useAccount();
   const confirmIdentity = useReauthentication();
   const items = useOutboxItems();
-  const [discardTarget, setDiscardTarget] = useState<OutboxItem>();
+  const orphanedDrafts = useOrphanedDrafts();
+  const [discardRequest, setDiscardRequest] = useState<DiscardRequest>();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const unsentItems = items.filter(({ state }) => state !== 'Done');
   const sentItems = items.filter(({ state }) => state === 'Done').reverse();
+
+  function requestDiscard(request: DiscardRequest) {
+    setDiscardRequest(request);
+    setIsConfirmingDiscard(true);
+  }
+
+  function requestDraftDiscard(draft: Draft) {
+    requestDiscard({ ...describeDraftDiscard(draft), discard: () => drafts.discard(draft.id) });
+  }
 
   const actions: OutboxActions = {
     onRetry: ({ id }) => void outbox.retry(id),
@@ -53,15 +84,13 @@ export function OutboxScreen({ navigation }: AppScreenProps<'Outbox'>) {
       const { id: draftId, taskId, definitionId } = draft;
       navigation.navigate('Form', taskId ? { taskId } : { definitionId, draftId });
     },
-    onDiscard(item) {
-      setDiscardTarget(item);
-      setIsConfirmingDiscard(true);
-    },
+    onDiscard: (item) =>
+      requestDiscard({ ...describeItemDiscard(item), discard: () => outbox.discard(item.id) }),
   };
 
-  function confirmDiscard(item: OutboxItem) {
+  function confirmDiscard({ discard }: DiscardRequest) {
     setIsConfirmingDiscard(false);
-    void outbox.discard(item.id);
+    void discard();
   }
 
   const renderCard = (item: OutboxItem) => <OutboxCard key={item.id} item={item} {...actions} />;
@@ -71,7 +100,7 @@ export function OutboxScreen({ navigation }: AppScreenProps<'Outbox'>) {
       <ScreenScrollView>
         <StorageFailureBanner />
         <OfflineBanner />
-        {items.length === 0 && (
+        {items.length + orphanedDrafts.length === 0 && (
           <StateMessage
             icon="paper-plane-outline"
             title="Nothing waiting to send"
@@ -79,19 +108,23 @@ export function OutboxScreen({ navigation }: AppScreenProps<'Outbox'>) {
           />
         )}
         {unsentItems.map(renderCard)}
+        {orphanedDrafts.length > 0 && <SectionHeading title="Drafts without a task" />}
+        {orphanedDrafts.map((draft) => (
+          <OrphanedDraftCard key={draft.id} draft={draft} onDiscard={requestDraftDiscard} />
+        ))}
         {sentItems.length > 0 && <SectionHeading title="Sent" />}
         {sentItems.slice(0, MAX_SENT_ITEM_COUNT).map(renderCard)}
       </ScreenScrollView>
-      {discardTarget && (
+      {discardRequest && (
         <ConfirmSheet
           isVisible={isConfirmingDiscard}
           isDestructive
           icon="trash-outline"
-          title={discardTarget.kind === 'comment' ? 'Discard this comment?' : 'Discard this draft?'}
-          message={describeDiscard(discardTarget)}
+          title={discardRequest.title}
+          message={discardRequest.message}
           confirmLabel="Yes, discard"
           cancelLabel="Keep"
-          onConfirm={() => confirmDiscard(discardTarget)}
+          onConfirm={() => confirmDiscard(discardRequest)}
           onClose={() => setIsConfirmingDiscard(false)}
         />
       )}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import moment from 'moment';
 
+import { useOrphanedDrafts } from '../../hooks/useDrafts';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useOutboxItems } from '../../hooks/useOutbox';
 import { useStorageFailure } from '../../hooks/useStorageFailure';
@@ -45,11 +46,13 @@ export function OutboxBanner() {
   const items = useOutboxItems();
   const failedCount = items.filter(({ state }) => state === 'Failed').length;
   const waitingCount = items.filter(({ state }) => state === 'Queued' || state === 'Sending').length;
-  if (failedCount + waitingCount === 0) return null;
+  const orphanedCount = useOrphanedDrafts().length;
+  if (failedCount + waitingCount + orphanedCount === 0) return null;
 
   const parts = [
     failedCount > 0 && `${failedCount} not sent`,
     waitingCount > 0 && `${waitingCount} waiting to send`,
+    orphanedCount > 0 && `${orphanedCount} ${orphanedCount === 1 ? 'draft' : 'drafts'} without a task`,
   ];
   return (
     <NoticeBanner

@@ -37,6 +37,12 @@ export const prefetchSlice = createSlice({
     selectPrefetchedTasks: createSelector([(state: PrefetchState) => state.taskPages], (pages) =>
       pages?.flatMap(({ body }) => body.items),
     ),
+    /** Undefined unless the prefetch holds the whole Inbox. */
+    selectOpenTaskIds: createSelector([(state: PrefetchState) => state.taskPages], (pages) =>
+      pages?.at(-1)?.body.nextCursor === null
+        ? new Set(pages.flatMap(({ body }) => body.items.map(({ id }) => id)))
+        : undefined,
+    ),
     selectPrefetchedDefinitions: createSelector([(state: PrefetchState) => state.definitionPages], (pages) =>
       pages?.flatMap(({ body }) => body.items),
     ),
@@ -44,4 +50,5 @@ export const prefetchSlice = createSlice({
 });
 
 export const { pagesPrefetched } = prefetchSlice.actions;
-export const { selectPrefetchedTasks, selectPrefetchedDefinitions } = prefetchSlice.selectors;
+export const { selectPrefetchedTasks, selectOpenTaskIds, selectPrefetchedDefinitions } =
+  prefetchSlice.selectors;

@@ -35,6 +35,13 @@ export function listStartDrafts(work: WorkState): Draft[] {
     .sort((first, second) => second.updatedAt.localeCompare(first.updatedAt));
 }
 
+/** Lists the unsubmitted drafts of tasks that are not among `openTaskIds`. */
+export function listOrphanedDrafts(work: WorkState, openTaskIds: ReadonlySet<string>): Draft[] {
+  return Object.values(work.drafts).filter(
+    ({ id, taskId }) => taskId !== undefined && !openTaskIds.has(taskId) && !findDraftSubmission(work, id),
+  );
+}
+
 /** Lists the outbox in sending order. */
 export function listOutboxItems(work: Pick<WorkState, 'outbox'>): OutboxItem[] {
   return Object.values(work.outbox).sort((first, second) => first.createdAt - second.createdAt);

@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+
+import { formatTimestamp } from '../../lib/dates';
+import type { Draft } from '../../store/work/work.types';
+import { AppButton } from '../AppButton';
+import { AppText } from '../AppText';
+import { SurfaceCard } from '../SurfaceCard';
+
+interface OrphanedDraftCardProps {
+  draft: Draft;
+  onDiscard(draft: Draft): void;
+}
+
+export function OrphanedDraftCard({ draft, onDiscard }: OrphanedDraftCardProps) {
+  return (
+    <SurfaceCard className="gap-3">
+      <View>
+        <AppText variant="cardTitle" numberOfLines={3}>
+          {draft.title}
+        </AppText>
+        <AppText variant="secondary" color="textMuted">
+          {draft.workflowName} · Saved {formatTimestamp(draft.updatedAt)}
+        </AppText>
+      </View>
+      <AppText variant="secondary" color="textMuted">
+        This task is no longer in your Inbox. The draft is kept in case it comes back to you.
+      </AppText>
+      <AppButton
+        label="Discard"
+        accessibilityLabel={`Discard, ${draft.title}`}
+        variant="secondary"
+        onPress={() => onDiscard(draft)}
+      />
+    </SurfaceCard>
+  );
+}
