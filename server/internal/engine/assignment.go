@@ -13,6 +13,8 @@ import (
 type assignment struct {
 	assignee   store.Assignee
 	candidates []store.Candidate
+	// requiredGroup is the group from which splitByUser took the user.
+	requiredGroup string
 }
 
 func (a assignment) isEmpty() bool {
@@ -44,9 +46,21 @@ func (a assignment) listRecipientIDs() []string {
 func (a assignment) splitByUser() []assignment {
 	assignments := make([]assignment, len(a.candidates))
 	for index, candidate := range a.candidates {
-		assignments[index] = assignment{store.NewUserAssignee(candidate.UserID), []store.Candidate{candidate}}
+		assignments[index] = assignment{
+			assignee: store.NewUserAssignee(candidate.UserID), candidates: []store.Candidate{candidate}, requiredGroup: a.assignee.GetGroupName(),
+		}
 	}
 	return assignments
+}
+
+// narrowForTask keeps the first candidate only if task is parallel. Each such
+// task needs a person of its own, which a group cannot guarantee: its last
+// eligible member might answer another task of the step.
+func (a assignment) narrowForTask(task *store.Task) assignment {
+	if !task.IsParallel || a.isEmpty() {
+		return a
+	}
+	return a.splitByUser()[0]
 }
 
 // openStep creates the tasks of step and notifies their assignees.
@@ -69,7 +83,7 @@ func (tx *transaction) openStep(step *workflow.Step) error {
 				"Nobody can take the step “%s”. Ask your administrator to assign someone, then send this again.", step.Name)
 		}
 	} else if step.Completion == workflow.CompletionAll && step.Assignee.Group != "" {
-		template.IsParallel, template.RequiredGroup = true, step.Assignee.Group
+		template.IsParallel = true
 		return tx.createTasks(template, splitParallelAssignment(target))
 	}
 	return tx.createTasks(template, []assignment{target})
@@ -108,7 +122,7 @@ func (tx *transaction) createTasks(template store.Task, assignments []assignment
 	var notifications []store.Notification
 	for index, target := range assignments {
 		task := template
-		task.ID, task.Assignee = store.NewID(), target.assignee
+		task.ID, task.Assignee, task.RequiredGroup = store.NewID(), target.assignee, target.requiredGroup
 		tasks[index] = task
 		tx.affectedAssignees = append(tx.affectedAssignees, task.Assignee)
 		notifications = append(notifications, tx.newAssignmentNotifications(&task, target)...)
@@ -148,7 +162,7 @@ func (tx *transaction) resolveAssignment(task *store.Task, rule *workflow.Assign
 func (tx *transaction) findAssignment(task *store.Task, assignee store.Assignee) (assignment, error) {
 	candidates, err := tx.q.ListCandidates(assignee, tx.now)
 	isIneligible := tx.listIneligibleUsers(task)
-	return assignment{assignee, removeIneligible(candidates, isIneligible, isIneligible)}, err
+	return assignment{assignee: assignee, candidates: removeIneligible(candidates, isIneligible, isIneligible)}, err
 }
 
 // listIneligibleUsers returns the users who may not answer task: the excluded
@@ -181,7 +195,7 @@ func (tx *transaction) transferTask(task *store.Task, target assignment, kind st
 	if err := tx.recordEntry(entry); err != nil {
 		return err
 	}
-	task.Assignee, task.ClaimedByID, task.RequiredGroup = target.assignee, "", ""
+	task.Assignee, task.RequiredGroup, task.ClaimedByID = target.assignee, target.requiredGroup, ""
 	task.EntryNumber, task.ReceivedAt = tx.instance.EntryCount, tx.now
 	tx.affectedAssignees = append(tx.affectedAssignees, task.Assignee)
 	if err := tx.q.UpdateTask(task); err != nil {

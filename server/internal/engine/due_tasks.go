@@ -70,9 +70,5 @@ func (tx *transaction) findEscalationTarget(task *store.Task) (assignment, error
 		return assignment{}, err
 	}
 	target, err := tx.resolveAssignment(task, rule, initiator)
-	if err != nil || target.isEmpty() || !task.IsParallel {
-		return target, err
-	}
-	// Each task of a parallel step needs its own person, which a shared group could not guarantee.
-	return target.splitByUser()[0], nil
+	return target.narrowForTask(task), err
 }

@@ -74,14 +74,14 @@ func (f *fixture) getInstance(userID, instanceID string) engine.InstanceDetail {
 }
 
 // changeUsers applies change as an administrative command does.
-func (f *fixture) changeUsers(change func(*store.Queries) error) error {
-	return f.store.Write(context.Background(), func(q *store.Queries) error {
-		if err := change(q); err != nil {
-			return err
+func (f *fixture) changeUsers(change func(*store.Queries) error) (result engine.Reconciliation, err error) {
+	err = f.store.Write(context.Background(), func(q *store.Queries) (err error) {
+		if err = change(q); err == nil {
+			result, err = f.ReconcileTasks(q)
 		}
-		_, err := f.ReconcileTasks(q)
 		return err
 	})
+	return result, err
 }
 
 func newStart(pathID, reviewerID string) engine.Submission {

@@ -81,5 +81,5 @@ func (tx *transaction) moveToOwnerGroup(task *store.Task, result *Reconciliation
 		return nil
 	}
 	result.MovedCount++
-	return tx.transferTask(task, owners, store.EntryReassigned, orphanedTaskComment)
+	return tx.transferTask(task, owners.narrowForTask(task), store.EntryReassigned, orphanedTaskComment)
 }

@@ -159,7 +159,8 @@ func TestGroupChangeDuringSubmissionsOrphansNoTask(t *testing.T) {
 
 	errs := c.runConcurrently(startCount+1, func(replica *engine.Engine, index int) error {
 		if index == startCount/2 {
-			return c.changeUsers(func(q *store.Queries) error { return q.SetUserGroups("board1", nil) })
+			_, err := c.changeUsers(func(q *store.Queries) error { return q.SetUserGroups("board1", nil) })
+			return err
 		}
 		_, err := replica.Submit(t.Context(), c.getCaller("staff1"), newStart("vote", ""))
 		return err

@@ -117,7 +117,18 @@ func TestLeavingAGroupMovesOnlyThatMembersParallelTask(t *testing.T) {
 
 	o.setGroups(o.zoe)
 
-	assert.Equal(t, "Priya Nair and purchasing", o.getHolderName(task.InstanceID))
+	assert.Equal(t, "Priya Nair and Ben Adler", o.getHolderName(task.InstanceID))
+}
+
+func TestOneOwnerTakesOverOneParallelTaskAndTheOtherWaits(t *testing.T) {
+	o := newOrganization(t)
+	o.startBoardApproval()
+	o.disableUser(o.zoe)
+
+	result := o.disableUser(o.priya)
+
+	assert.Len(t, result.Waiting, 1)
+	assert.Equal(t, 1, o.getInbox(o.ben, "").TotalCount)
 }
 
 func TestDisablingAClaimantReleasesTheTask(t *testing.T) {
