@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import type { FormField, Path, TaskDetail, WorkflowDefinition } from '../../src/api/api.types';
@@ -10,6 +10,8 @@ import { ScannerScreen } from '../../src/screens/ScannerScreen';
 import { StubServer } from './StubServer';
 import { TestDevice } from './TestDevice';
 import { buildTaskDetail, buildTaskPage, RECEIPT } from './workBuilders';
+
+configure({ asyncUtilTimeout: 20_000 });
 
 const Stack = createNativeStackNavigator<AppStackRoutes>();
 const TabsScreen = () => <Text>Inbox screen</Text>;

@@ -1,15 +1,15 @@
-import { useController, useFormContext, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { useFormContext, useWatch } from 'react-hook-form';
 
 import type { FormField } from '../../api/api.types';
 import { useDraftAttachments } from '../../hooks/useDrafts';
 import { evaluateForm } from '../../lib/fields';
-import { COMMENT_KEY, dependsOnInput, isEditableField, MAX_COMMENT_LENGTH } from '../../lib/formInput';
-import { LabeledInput, RowGroup, SectionHeading, ValueRow } from '..';
+import { dependsOnInput, isEditableField } from '../../lib/formInput';
+import { RowGroup, SectionHeading, ValueRow } from '..';
 import { AttachmentRows } from '../values/AttachmentRows';
 import { FieldValueRows } from '../values/FieldValueRows';
 import { AttachmentStrip } from './attachments/AttachmentStrip';
 import { StepAttachments } from './attachments/StepAttachments';
+import { CommentInput } from './CommentInput';
 import { FieldGrid, FieldSlot } from './fields/FieldSlot';
 import { FieldInput } from './fields/FieldInput';
 import { TableInput } from './fields/TableInput';
@@ -72,31 +72,6 @@ function EditableBody({ subject }: { subject: FormSubject }) {
       {(isTask || form.paths.some(({ requiresComment }) => requiresComment)) && <CommentInput />}
       {(isTask || !hasAttachmentField) && <StepAttachments label={isTask ? undefined : 'Attachments'} />}
     </>
-  );
-}
-
-function CommentInput() {
-  const { registerAnchor } = useFormSession();
-  const { clearErrors } = useFormContext<FormInput>();
-  const { field, fieldState } = useController<FormInput, 'comment'>({ name: 'comment' });
-
-  function changeComment(text: string) {
-    if (fieldState.error) clearErrors('comment');
-    field.onChange(text);
-  }
-
-  return (
-    <View ref={(view) => registerAnchor(COMMENT_KEY, view)} collapsable={false}>
-      <LabeledInput
-        label="Comment"
-        placeholder="Add a comment"
-        multiline
-        maxLength={MAX_COMMENT_LENGTH}
-        value={field.value}
-        onChangeText={changeComment}
-        error={fieldState.error?.message}
-      />
-    </View>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo, type PropsWithChildren } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useState, type PropsWithChildren } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -53,9 +53,24 @@ function EditorContent({ subject, blockingMessage, onDone, onDiscarded, children
     if (serverErrors) showServerErrors(serverErrors);
   }, [serverErrors]);
 
+  const [importCount, setImportCount] = useState(0);
+  const trackImport = useCallback<FormSession['trackImport']>((task) => {
+    setImportCount((count) => count + 1);
+    return task.finally(() => setImportCount((count) => count - 1));
+  }, []);
+
   const session = useMemo<FormSession>(
-    () => ({ draftId, fields: form.fields, storedAttachments, people, addPerson, saveDraft, registerAnchor }),
-    [draftId, form.fields, storedAttachments, people, addPerson, saveDraft, registerAnchor],
+    () => ({
+      draftId,
+      fields: form.fields,
+      storedAttachments,
+      people,
+      addPerson,
+      saveDraft,
+      trackImport,
+      registerAnchor,
+    }),
+    [draftId, form.fields, storedAttachments, people, addPerson, saveDraft, trackImport, registerAnchor],
   );
 
   return (
@@ -84,6 +99,7 @@ function EditorContent({ subject, blockingMessage, onDone, onDiscarded, children
               paths={form.paths}
               subjectText={`“${subject.instance?.title ?? subject.workflowName}”`}
               activePath={activePath}
+              isDisabled={importCount > 0}
               onValidate={validatePath}
               onSubmit={submitPath}
             />

@@ -37,6 +37,8 @@ export interface FormSession {
   addPerson(person: Person): void;
   /** Creates or updates the draft from the current input. */
   saveDraft(): void;
+  /** Keeps the paths disabled until `task` settles, so that no submission leaves without its files. */
+  trackImport<Result>(task: Promise<Result>): Promise<Result>;
   /** Registers the view to scroll to for the error key `key`. Returns the ref cleanup. */
   registerAnchor(key: string, view: View | null): () => void;
 }

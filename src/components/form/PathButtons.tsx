@@ -13,12 +13,20 @@ interface PathButtonsProps {
   subjectText: string;
   /** The path that is being submitted. */
   activePath?: Path;
+  isDisabled: boolean;
   onValidate: (path: Path) => boolean;
   onSubmit: (path: Path) => void;
 }
 
 /** The first path sits at the trailing edge. Beyond three, the others move into a menu. */
-export function PathButtons({ paths, subjectText, activePath, onValidate, onSubmit }: PathButtonsProps) {
+export function PathButtons({
+  paths,
+  subjectText,
+  activePath,
+  isDisabled,
+  onValidate,
+  onSubmit,
+}: PathButtonsProps) {
   const isOffline = useIsOffline();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [confirmation, setConfirmation] = useState<{ path: Path; isOpen: boolean }>();
@@ -47,7 +55,7 @@ export function PathButtons({ paths, subjectText, activePath, onValidate, onSubm
             label="More options"
             variant="secondary"
             isBusy={activePath && menuPaths.includes(activePath)}
-            isDisabled={!!activePath}
+            isDisabled={isDisabled || !!activePath}
             onPress={() => setIsMenuOpen(true)}
             className="grow"
           />
@@ -59,7 +67,9 @@ export function PathButtons({ paths, subjectText, activePath, onValidate, onSubm
             variant={path.style}
             icon={path.requiresReauth ? 'finger-print' : undefined}
             isBusy={path.id === activePath?.id}
-            isDisabled={blockedPaths.includes(path) || (!!activePath && path.id !== activePath.id)}
+            isDisabled={
+              isDisabled || blockedPaths.includes(path) || (!!activePath && path.id !== activePath.id)
+            }
             onPress={() => choosePath(path)}
             className={`max-w-full ${path.style === 'primary' ? 'grow-[2]' : 'grow'}`}
           />

@@ -6,6 +6,7 @@ import type { TaskDetail } from '../../api/api.types';
 import { useTask } from '../../hooks/useTasks';
 import { createId } from '../../lib/createId';
 import { ScreenFrame, StackHeader } from '..';
+import { OfflineBanner } from '../sync/SyncBanners';
 import { DraftStatus } from './DraftControls';
 import { FormEditor } from './FormEditor';
 import { FormPlaceholder } from './FormPlaceholder';
@@ -35,7 +36,7 @@ interface TaskFormProps {
 /** A task's form, as a screen or a detail pane. Give it the task id as its key. */
 export function TaskForm({ taskId, onDone, onBack }: TaskFormProps) {
   const { drafts, userId } = useAccount();
-  const { data: task, error, refresh } = useTask(taskId);
+  const { data: task, error, refresh, updatedAt } = useTask(taskId);
   const [draftId, setDraftId] = useState(() => drafts.findByTask(taskId)?.id ?? createId());
 
   return (
@@ -64,6 +65,7 @@ export function TaskForm({ taskId, onDone, onBack }: TaskFormProps) {
           onDone={onDone}
           onDiscarded={() => setDraftId(createId())}
         >
+          <OfflineBanner updatedAt={updatedAt} />
           <TaskSummary task={task} userId={userId} />
         </FormEditor>
       ) : (

@@ -1,4 +1,5 @@
-import { useWatch } from 'react-hook-form';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { evaluateForm, formatFieldValue } from '../../../lib/fields';
@@ -10,9 +11,18 @@ interface ComputedValueProps extends FieldProps {
   value: unknown;
 }
 
-/** A calculated amount, with the error that the last validation gave it. */
+/** A calculated amount, with its validation error until it changes. */
 export function ComputedValue({ field, name, value }: ComputedValueProps) {
   const error = useFieldError(name);
+  const { clearErrors } = useFormContext<FormInput>();
+  const previousValue = useRef(value);
+  const clearStaleError = useEffectEvent(() => error && clearErrors(name));
+
+  useEffect(() => {
+    if (previousValue.current !== value) clearStaleError();
+    previousValue.current = value;
+  }, [value]);
+
   const note = error ?? field.helpText;
   return (
     <View accessible className="gap-1 rounded-control bg-surface-muted px-3.5 py-3">
