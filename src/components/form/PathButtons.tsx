@@ -13,7 +13,7 @@ interface PathButtonsProps {
   subjectText: string;
   /** The path that is being submitted. */
   activePath?: Path;
-  isDisabled: boolean;
+  isDisabled?: boolean;
   onValidate: (path: Path) => boolean;
   onSubmit: (path: Path) => void;
 }
