@@ -30,8 +30,6 @@ func allowPreviewOrigins(next http.Handler) http.Handler {
 			writer.WriteHeader(http.StatusNoContent)
 			return
 		}
-		// The WebSocket handshake refuses a foreign origin, and a phone sends none.
-		request.Header.Del("Origin")
 		next.ServeHTTP(writer, request)
 	})
 }

@@ -1,11 +1,17 @@
 package main
 
 import (
+	"encoding/json"
 	"strings"
 	"testing"
 
+	"github.com/spf13/cobra"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"countersign/internal/app"
+	"countersign/internal/auth"
+	"countersign/internal/engine"
 )
 
 func TestUserAddWithoutAPasswordPrintsAnInvitation(t *testing.T) {
@@ -81,4 +87,41 @@ func TestInvitePendingLeavesOutDisabledUsers(t *testing.T) {
 
 	assert.Equal(t, 5, strings.Count(output, "?token="))
 	assert.NotContains(t, output, "buyer@")
+}
+
+// startManagerApproval imports the sample users and leaves a task with manager@harbor.example.
+func startManagerApproval(t *testing.T) {
+	t.Helper()
+	useEmptyDatabase(t)
+	requireCommand(t, "user", "import", userListPath)
+	requireCommand(t, "workflow", "apply", purchaseRequestPath)
+	submit := &cobra.Command{RunE: withApp(func(_ *cobra.Command, application *app.App, _ []string) error {
+		requester, err := application.Store.Read(t.Context()).GetUserByEmail("requester@harbor.example")
+		require.NoError(t, err)
+		_, err = application.Engine.Submit(t.Context(), auth.Caller{UserID: requester.ID, Groups: []string{"staff"}}, engine.Submission{
+			ID: "first", DefinitionID: "purchase-request", PathID: "submit",
+			Values: map[string]json.RawMessage{"subject": []byte(`"Pallet truck"`), "costCentre": []byte(`"IT"`), "total": []byte(`900`)},
+		})
+		return err
+	})}
+	submit.SetArgs([]string{})
+	require.NoError(t, submit.ExecuteContext(t.Context()))
+}
+
+func TestUserDisableMovesOpenTasksToTheOwnerGroup(t *testing.T) {
+	startManagerApproval(t)
+
+	output := requireCommand(t, "user", "disable", "manager@harbor.example")
+
+	assert.Equal(t, "Disabled manager@harbor.example.\nOpen tasks moved to an owner group: 1\n", output)
+}
+
+func TestEmptyingTheOwnerGroupListsTheWaitingTasks(t *testing.T) {
+	startManagerApproval(t)
+	requireCommand(t, "user", "disable", "manager@harbor.example")
+	path := writeTemporaryFile(t, "staff.csv", "email,name,groups\nbuyer@harbor.example,Buyer,staff\nplanner@harbor.example,Planner,staff\n")
+
+	output := requireCommand(t, "user", "import", path)
+
+	assert.Regexp(t, `PR/\d{4}/0001 +Manager approval +purchasing +"Pallet truck"`, output)
 }

@@ -49,7 +49,6 @@ type Dependencies struct {
 
 // handlers implements api.StrictServerInterface, with one file for each area of the API.
 type handlers struct {
-	api.StrictServerInterface
 	Dependencies
 }
 

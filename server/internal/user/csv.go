@@ -11,6 +11,7 @@ import (
 
 	"golang.org/x/text/encoding/unicode"
 	"golang.org/x/text/transform"
+	"golang.org/x/text/unicode/norm"
 )
 
 const (
@@ -166,7 +167,8 @@ func readProfile(cells []string, columns header) (Profile, error) {
 	})
 }
 
-// checkDuplicates finds repeated emails, and group names that differ only in case.
+// checkDuplicates finds repeated emails, and group names that differ only in case,
+// character width or a final period.
 func checkDuplicates(rows []Row, rowErrors *RowErrors) {
 	rowNumberByEmail := make(map[string]int, len(rows))
 	spellingByGroup := map[string]string{}
@@ -176,11 +178,11 @@ func checkDuplicates(rows []Row, rowErrors *RowErrors) {
 		}
 		rowNumberByEmail[row.Email] = row.Number
 		for _, group := range row.Groups {
-			key := strings.ToLower(group)
+			key := strings.ToLower(strings.TrimRight(norm.NFKC.String(group), "."))
 			if spelling, ok := spellingByGroup[key]; !ok {
 				spellingByGroup[key] = group
 			} else if spelling != group {
-				rowErrors.add(row.Number, "group %q is also spelled %q; group names are case-sensitive", group, spelling)
+				rowErrors.add(row.Number, "group %q is also spelled %q; use one spelling", group, spelling)
 			}
 		}
 	}

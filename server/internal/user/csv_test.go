@@ -55,6 +55,7 @@ var invalidLists = map[string]struct{ text, expectedError string }{
 	"unquoted comma":    {"email,name\nzoe@example.com,Adams, Zoe\n", "row 2: row has 3 cells and the header has 2"},
 	"unclosed quote":    {"email,name\nzoe@example.com,\"Zoe\nmira@example.com,Mira\n", "row 2: extraneous or missing \" in quoted-field"},
 	"group case":        {cleanList + "ben@example.com,Ben,Finance\n", `row 4: group "Finance" is also spelled "finance"`},
+	"group period":      {cleanList + "ben@example.com,Ben,staff.\n", `row 4: group "staff." is also spelled "staff"`},
 	"long row":          {"email,name\n" + strings.Repeat(",", 70_000), "row 2: row exceeds the limit of 64 kB"},
 	"many errors":       {"email,name\n" + strings.Repeat("x,y\n", 1000), "stopped after 50 errors"},
 }

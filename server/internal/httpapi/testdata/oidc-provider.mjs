@@ -3,13 +3,13 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
-import Provider from 'oidc-provider';
+import OidcProvider from 'oidc-provider';
 
 const server = createServer().listen(0, '127.0.0.1');
 await once(server, 'listening');
 const issuer = `http://127.0.0.1:${server.address().port}`;
 
-const provider = new Provider(issuer, {
+const provider = new OidcProvider(issuer, {
   clients: [{ client_id: 'countersign', client_secret: 'client secret', redirect_uris: [process.argv[2]] }],
   claims: { email: ['email', 'email_verified'] },
   pkce: { required: () => true },
