@@ -81,6 +81,7 @@ func run(settings options) (err error) {
 func printLogins(origin string) {
 	for _, organization := range demo.Organizations {
 		fmt.Printf("\n%s: %s/%s\n", organization.Name, origin, organization.Slug)
+		fmt.Printf("  Captured mail: %s/%s/dev/mail\n", origin, organization.Slug)
 		for _, user := range organization.Users {
 			fmt.Printf("  %-28s %-18s %s\n", user.Email, user.DisplayName, user.Role)
 		}

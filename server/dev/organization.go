@@ -36,6 +36,7 @@ func openOrganization(ctx context.Context, settings options, redisURL string, or
 		Now:              time.Now,
 		PasswordCost:     bcrypt.MinCost,
 		AllowRedirectURI: isLoopbackURL,
+		MailSender:       &mailbox{organizationName: organization.Name},
 	})
 }
 
@@ -67,5 +68,6 @@ func mountOrganization(routes *http.ServeMux, application *app.App) error {
 	routes.Handle(basePath+"/", injector)
 	routes.HandleFunc("GET "+basePath+"/dev/faults", injector.showFaults)
 	routes.HandleFunc("PUT "+basePath+"/dev/faults", injector.replaceFaults)
+	routes.Handle("GET "+basePath+"/dev/mail", application.MailSender.(*mailbox))
 	return nil
 }

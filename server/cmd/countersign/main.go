@@ -49,7 +49,7 @@ func newRootCommand() *cobra.Command {
 		Version:      httpapi.Version,
 		SilenceUsage: true,
 	}
-	root.AddCommand(newServeCommand(), newUserCommand(), newWorkflowCommand())
+	root.AddCommand(newServeCommand(), newUserCommand(), newWorkflowCommand(), newBackupCommand(), newRestoreCommand())
 	return root
 }
 
