@@ -1,0 +1,113 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { ApiUser } from '../dev/testing/ApiUser';
+import {
+  addConnection,
+  closeApp,
+  fillInput,
+  launchApp,
+  openTab,
+  pressButton,
+  signIn,
+  startServer,
+} from './support/app';
+import { launchWithApprovals, MIRA, openTask, stayInBackground, TOMAS } from './support/identity';
+
+async function draftComment() {
+  await openTask('Dock scanners');
+  await fillInput('Comment', 'Within budget');
+  await pressButton('Back');
+}
+
+async function askToSignOut() {
+  await openTab('Settings');
+  await pressButton('Sign out');
+}
+
+test('acceptance check 2: after sign-in the Inbox shows the assigned tasks and Settings the user', async () => {
+  await launchWithApprovals(['Dock scanners', 'Pallet wrap']);
+
+  expect(await screen.findByText('Dock scanners')).toBeOnTheScreen();
+  expect(screen.getByText('Pallet wrap')).toBeOnTheScreen();
+  await openTab('Settings');
+  expect(await screen.findByText('Mira Okafor')).toBeOnTheScreen();
+});
+
+test('closing the browser leaves the user on Sign-in with no error', async () => {
+  const server = await startServer();
+  const device = launchApp();
+  await addConnection(server.getUrl());
+
+  await pressButton('Sign in');
+  await waitFor(() => expect(device.authorization.getRequestCount()).toBe(1));
+
+  await screen.findByRole('button', { name: 'Sign in', disabled: false });
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('the version is checked again at sign-in', async () => {
+  const server = await startServer();
+  const device = launchApp();
+  await addConnection(server.getUrl());
+  await screen.findByRole('button', { name: 'Sign in' });
+  await server.setFaults({ oldVersion: true });
+
+  await pressButton('Sign in');
+
+  expect(await screen.findByText(/^Server version not supported/)).toBeOnTheScreen();
+  expect(device.authorization.getRequestCount()).toBe(0);
+});
+
+test('the session survives a restart', async () => {
+  const { device } = await launchWithApprovals(['Dock scanners']);
+  await closeApp(device);
+
+  launchApp(device);
+
+  expect(await screen.findByText('Dock scanners')).toBeOnTheScreen();
+});
+
+test('signing out warns of unsent work and clears the tokens and the biometric key', async () => {
+  const { device } = await launchWithApprovals(['Dock scanners'], 'Turn on');
+  await draftComment();
+  await askToSignOut();
+
+  expect(await screen.findByText(/^1 item hasn’t been sent/)).toBeOnTheScreen();
+  await pressButton('Yes, sign out');
+
+  await screen.findByRole('button', { name: 'Sign in' });
+  await waitFor(() =>
+    expect([...device.secureStorage.rows.keys(), ...device.biometrics.rows.keys()]).toEqual([]),
+  );
+});
+
+test('on a shared phone the first user gets their draft back after another has used it', async () => {
+  const { device } = await launchWithApprovals(['Dock scanners']);
+  await draftComment();
+  await askToSignOut();
+  await pressButton('Yes, sign out');
+
+  await signIn(device, TOMAS);
+  await askToSignOut();
+  await screen.findByRole('button', { name: 'Yes, sign out' });
+  expect(screen.queryByText(/been sent/)).toBeNull();
+  await pressButton('Yes, sign out');
+
+  await signIn(device, MIRA);
+  await openTask('Dock scanners');
+  expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Within budget');
+});
+
+test('a session that another device ends leads to Sign-in and keeps the draft', async () => {
+  const { server, device } = await launchWithApprovals(['Dock scanners']);
+  await draftComment();
+  const { client } = await ApiUser.signIn(server.getUrl(), MIRA);
+  const { items } = (await client.get('/me/sessions')).data;
+  await client.delete(`/me/sessions/${items.find(({ isCurrent }: { isCurrent: boolean }) => !isCurrent).id}`);
+
+  await stayInBackground(device, 1);
+  await signIn(device, MIRA);
+
+  await openTask('Dock scanners');
+  expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Within budget');
+});
