@@ -53,12 +53,13 @@ func (q *Queries) ListReportLayouts() ([]ReportLayout, error) {
 	return layouts, err
 }
 
-// ReplaceReportLayout stores layout and queues every instance of its definition.
+// ReplaceReportLayout stores layout and queues the instances of its definition that are not yet queued.
 func (q *Queries) ReplaceReportLayout(layout ReportLayout) error {
 	if err := q.db.Clauses(clause.OnConflict{UpdateAll: true}).Create(&layout).Error; err != nil {
 		return err
 	}
-	return q.db.Exec("INSERT INTO report_changes (instance_id) SELECT id FROM instances WHERE definition_id = ?",
+	return q.db.Exec(`INSERT INTO report_changes (instance_id)
+		SELECT id FROM instances WHERE definition_id = ? EXCEPT SELECT instance_id FROM report_changes`,
 		layout.DefinitionID).Error
 }
 
