@@ -5,7 +5,9 @@ import (
 	"crypto/sha256"
 	"encoding/hex"
 	"errors"
+	"fmt"
 	"io"
+	"strings"
 
 	"go.yaml.in/yaml/v4"
 	"go.yaml.in/yaml/v4/plugin/loaderlimits"
@@ -82,20 +84,39 @@ func loadDocument(collector *errorCollector, source []byte) *yaml.Node {
 
 func addSyntaxError(collector *errorCollector, source []byte, err error) {
 	loadError, ok := errors.AsType[*yaml.LoadError](err)
-	switch {
-	case !ok:
+	if !ok {
 		collector.addError(1, "invalid YAML: %v", err)
-	case loadError.Stage == yaml.ReaderStage:
+		return
+	}
+	if loadError.Stage == yaml.ReaderStage {
 		// The reader stage reports a byte offset and no line.
 		offset := min(loadError.Mark.Index, len(source))
-		line := bytes.Count(source[:offset], []byte("\n")) + 1
-		collector.addError(line, "%s; save the file as UTF-8 text", loadError.Message)
-	case loadError.ContextMsg != "" && loadError.ContextMark.Line != loadError.Mark.Line:
-		collector.addError(loadError.Mark.Line, "invalid YAML: %s, %s that starts on line %d",
-			loadError.Message, loadError.ContextMsg, loadError.ContextMark.Line)
-	default:
-		collector.addError(loadError.Mark.Line, "invalid YAML: %s", loadError.Message)
+		collector.addError(bytes.Count(source[:offset], []byte("\n"))+1, "%s; save the file as UTF-8 text", loadError.Message)
+		return
 	}
+	line, cause := loadError.Mark.Line, loadError.Message
+	if loadError.ContextMsg != "" && loadError.ContextMark.Line != line {
+		cause += fmt.Sprintf(", %s that starts on line %d", loadError.ContextMsg, loadError.ContextMark.Line)
+	}
+	collector.addError(line, "invalid YAML: %s%s", cause, suggestSyntaxFix(source, line))
+}
+
+// suggestSyntaxFix names a character that editors and web pages insert unnoticed, on the given line
+// or the one before, where the parser may have started to misread. It returns "" if there is none.
+func suggestSyntaxFix(source []byte, line int) string {
+	lines := strings.Split(string(source), "\n")
+	for number := min(line, len(lines)); number >= max(line-1, 1); number-- {
+		text := strings.TrimLeft(lines[number-1], " ")
+		switch {
+		case strings.HasPrefix(text, "\t"):
+			return fmt.Sprintf("; line %d is indented with a tab, use spaces", number)
+		case strings.HasPrefix(text, "```"):
+			return fmt.Sprintf("; remove the Markdown code fence on line %d", number)
+		case strings.ContainsRune(text, '\u00A0'):
+			return fmt.Sprintf("; line %d has a non-breaking space (U+00A0), use a normal space", number)
+		}
+	}
+	return ""
 }
 
 func isWithinNodeLimits(node *yaml.Node, depth int, remainingNodeCount *int) bool {

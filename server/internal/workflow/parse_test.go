@@ -68,15 +68,18 @@ func TestParseRejectsFile(t *testing.T) {
 		aliasExpansion += fmt.Sprintf("a%d: &a%[1]d [%s]\n", level, strings.Repeat(fmt.Sprintf("*a%d,", level-1), 8))
 	}
 	tests := map[string]struct{ source, expected string }{
-		"that is empty":          {"# nothing\n", "test.yaml:1: file is empty"},
-		"over the size limit":    {strings.Repeat("#", MaxDefinitionBytes+1), "exceeds the limit of 1 MB"},
-		"with a syntax error":    {"id: a\nname: b\n\tsteps: c\n", "test.yaml:3: invalid YAML"},
-		"in a legacy code page":  {"id: a\nname: Caf\xe9 order\n", "test.yaml:2: "},
-		"with two documents":     {"id: a\n---\nid: b\n", "second YAML document"},
-		"that is a list":         {"- id: a\n", "test.yaml:1: the workflow must be a mapping"},
-		"nested too deeply":      {strings.Repeat("[", 10_000), "depth"},
-		"with expanding aliases": {aliasExpansion, "aliases included"},
-		"with a recursive alias": {"fields: &a [*a]\n", "aliases included"},
+		"that is empty":             {"# nothing\n", "test.yaml:1: file is empty"},
+		"over the size limit":       {strings.Repeat("#", MaxDefinitionBytes+1), "exceeds the limit of 1 MB"},
+		"with a syntax error":       {"id: a\nname: b\n\tsteps: c\n", "test.yaml:3: invalid YAML"},
+		"indented with a tab":       {"steps:\n\t- id: a\n", "line 2 is indented with a tab"},
+		"with a non-breaking space": {"id:\u00a0a\nname: b\n", "line 1 has a non-breaking space"},
+		"in a Markdown fence":       {"```yaml\nid: a\n```\n", "remove the Markdown code fence on line 1"},
+		"in a legacy code page":     {"id: a\nname: Caf\xe9 order\n", "test.yaml:2: "},
+		"with two documents":        {"id: a\n---\nid: b\n", "second YAML document"},
+		"that is a list":            {"- id: a\n", "test.yaml:1: the workflow must be a mapping"},
+		"nested too deeply":         {strings.Repeat("[", 10_000), "depth"},
+		"with expanding aliases":    {aliasExpansion, "aliases included"},
+		"with a recursive alias":    {"fields: &a [*a]\n", "aliases included"},
 	}
 	for name, test := range tests {
 		t.Run(name, func(t *testing.T) {
