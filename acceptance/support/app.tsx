@@ -1,4 +1,5 @@
 import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
+import NodeWebSocket from 'ws';
 
 import { App } from '../../App';
 import { createFakeServices, type FakeServices } from '../../dev/fakes/createFakeServices';
@@ -6,6 +7,9 @@ import { DEV_PASSWORD } from '../../dev/testing/ApiUser';
 import { DevServer, type Seed } from '../../dev/testing/DevServer';
 
 configure({ asyncUtilTimeout: 30_000 });
+
+// React Native's WebSocket needs its native module; this one makes real connections.
+Object.assign(globalThis, { WebSocket: NodeWebSocket });
 
 const user = userEvent.setup();
 const runningServers: DevServer[] = [];
