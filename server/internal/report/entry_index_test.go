@@ -2,44 +2,51 @@ package report
 
 import (
 	"encoding/json"
+	"math/rand/v2"
+	"slices"
 	"strings"
 	"testing"
 
 	"github.com/shopspring/decimal"
 	"github.com/stretchr/testify/assert"
-	"pgregory.net/rapid"
 
 	"countersign/internal/store"
 )
 
-// validNumbers generates numbers of at most 15 digits.
-var validNumbers = rapid.Custom(func(t *rapid.T) decimal.Decimal {
+// generateNumbers returns the extreme valid numbers, and seeded random ones of every magnitude.
+func generateNumbers() []decimal.Decimal {
 	const maxCoefficient = 999_999_999_999_999
-	return decimal.New(rapid.Int64Range(-maxCoefficient, maxCoefficient).Draw(t, "coefficient"), rapid.Int32Range(-15, 0).Draw(t, "exponent"))
-})
+	numbers := []decimal.Decimal{
+		decimal.Zero, decimal.New(maxCoefficient, 0), decimal.New(-maxCoefficient, 0), decimal.New(1, -15), decimal.New(-1, -15),
+	}
+	random := rand.New(rand.NewPCG(1, 1))
+	for range 2000 {
+		coefficient := (random.Int64N(2*maxCoefficient) - maxCoefficient) >> random.IntN(50)
+		numbers = append(numbers, decimal.New(coefficient, -random.Int32N(16)))
+	}
+	return numbers
+}
 
 func TestNumberSortKeysOrderLikeTheNumbers(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
-		a, b := validNumbers.Draw(t, "a"), validNumbers.Draw(t, "b")
+	numbers := generateNumbers()
 
-		keyOrder := strings.Compare(encodeSortKey(json.Number(a.String())), encodeSortKey(json.Number(b.String())))
-
-		assert.Equal(t, a.Cmp(b), keyOrder)
+	slices.SortFunc(numbers, func(a, b decimal.Decimal) int {
+		return strings.Compare(encodeSortKey(json.Number(a.String())), encodeSortKey(json.Number(b.String())))
 	})
+
+	assert.True(t, slices.IsSortedFunc(numbers, decimal.Decimal.Cmp))
 }
 
 func TestSplitAmountsSumExactly(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
-		var sums store.SplitAmount
-		expected := decimal.Zero
-		for _, amount := range rapid.SliceOf(validNumbers).Draw(t, "amounts") {
-			parts := splitAmount(amount)
-			sums.AmountHigh += parts.AmountHigh
-			sums.AmountMiddle += parts.AmountMiddle
-			sums.AmountLow += parts.AmountLow
-			expected = expected.Add(amount)
-		}
+	numbers := generateNumbers()
 
-		assert.Equal(t, expected.String(), joinAmount(sums).String())
-	})
+	var sums store.SplitAmount
+	for _, number := range numbers {
+		parts := splitAmount(number)
+		sums.AmountHigh += parts.AmountHigh
+		sums.AmountMiddle += parts.AmountMiddle
+		sums.AmountLow += parts.AmountLow
+	}
+
+	assert.Equal(t, decimal.Sum(decimal.Zero, numbers...).String(), joinAmount(sums).String())
 }

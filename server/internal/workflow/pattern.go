@@ -21,9 +21,9 @@ var (
 	// patternToken matches one escape, group opening, counted repetition or single character.
 	patternToken = regexp.MustCompile(`(?s)\\x[0-9A-Fa-f]{2}|\\.?|\(\?.?|\{(?:0|[1-9]\d*)(?:,(?:0|[1-9]\d*)?)?\}|.`)
 	// portableEscape matches the escapes that have one meaning in both languages.
-	portableEscape = regexp.MustCompile("^\\\\(?:[dDwWsSbBtnrfv]|x[0-9A-Fa-f]{2}|[ -/:-@[-`{-~])$")
+	portableEscape = regexp.MustCompile("^\\\\(?:[dDwWsSbtnrfv]|x[0-9A-Fa-f]{2}|[ -/:-@[-`{-~])$")
 	// quantifiedAssertion and classEscapeInRange match token sequences that only Go accepts.
-	quantifiedAssertion = regexp.MustCompile(`^(?:\^|\$|\\b|\\B)(?:[*+?]|\{.+)$`)
+	quantifiedAssertion = regexp.MustCompile(`^(?:\^|\$|\\b)(?:[*+?]|\{.+)$`)
 	classEscapeInRange  = regexp.MustCompile(`^\\[dDwWsS]-[^\]]`)
 )
 
@@ -93,7 +93,7 @@ func isPortableToken(previousToken, token string) bool {
 // token, and remainder is the pattern from the token on.
 func isPortableClassToken(classPrefix, token, remainder string) bool {
 	switch token {
-	case "[", `\S`, `\b`, `\B`:
+	case "[", `\S`, `\b`:
 		return false
 	case "]":
 		return classPrefix != "[" && classPrefix != "[^"

@@ -8,7 +8,7 @@ import (
 
 func TestCompilePatternRejectsSyntaxThatIsNotPortable(t *testing.T) {
 	patterns := []string{
-		`(?i)as`, `(?=a)`, `(?<!a)b`, `(?P<n>a)`, `(a)\1`, `\Aa\z`, `\Qa\E`, `\pL`, `\x{41}`, `\u0041`,
+		`(?i)as`, `(?=a)`, `(?<!a)b`, `(?P<n>a)`, `(a)\1`, `\Aa\z`, `\Qa\E`, `\pL`, `\B`, `\x{41}`, `\u0041`,
 		`[[:alpha:]]`, `[]a]`, `[^]`, `[\b]`, `[\d-x]`, `[a-\s]`, `a{,3}`, `a{01}`, `a}`, `a]`, `^*a`, `a\`,
 	}
 	for _, pattern := range patterns {

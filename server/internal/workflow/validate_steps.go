@@ -12,6 +12,7 @@ func (v validator) validateStep(step *Step) {
 	for _, key := range slices.Sorted(maps.Keys(step.Fields)) {
 		v.resolveField(step.fieldsPosition.getLine(key), "step "+step.ID, key)
 	}
+	v.validateFormInputs(step)
 	v.validateAssignees(step)
 	indexItems(v, "path id", step.Paths, func(path *Path) (string, int) { return path.ID, path.position.getLine("id") })
 	for _, path := range step.Paths {
@@ -55,6 +56,24 @@ func (v validator) validateTarget(line int, stepID string) {
 		v.addError(line, "targetStepId refers to unknown step %q", stepID)
 	} else if target == v.definition.StartStep() && target.Assignee == nil {
 		v.addError(target.position.line, "missing key \"assignee\" in step %q, which the path on line %d leads back to", stepID, line)
+	}
+}
+
+// validateFormInputs rejects a required field whose visibility the app cannot evaluate, because it
+// reads a field that is outside the form and changes with the form's values.
+func (v validator) validateFormInputs(step *Step) {
+	isChangeable := map[string]bool{}
+	for _, field := range v.definition.evaluationOrder {
+		mode := step.Fields[field.Key]
+		isChangeable[field.Key] = mode == ModeRequired || mode == ModeEditable ||
+			slices.ContainsFunc(field.listDependencyKeys(), func(key string) bool { return isChangeable[key] })
+		for _, key := range field.VisibleWhen.listFieldKeys() {
+			if _, isOnForm := step.Fields[key]; mode == ModeRequired && !isOnForm && isChangeable[key] {
+				v.addError(step.fieldsPosition.getLine(field.Key),
+					"visibleWhen of required field %q reads %q, which changes at step %q; add it to that step's fields as readOnly",
+					field.Key, key, step.ID)
+			}
+		}
 	}
 }
 

@@ -106,6 +106,17 @@ func TestParseRejectsInvalidDependencies(t *testing.T) {
 	})
 }
 
+func TestParseRejectsARequiredFieldWhoseConditionTheFormCannotEvaluate(t *testing.T) {
+	source := strings.NewReplacer(
+		"field: isShared, operator: eq, value: true", "field: total, operator: gt, value: 100",
+		"      total: required\n", "",
+	).Replace(readFixture(t, "site-claim.yaml"))
+
+	_, err := Parse("test.yaml", []byte(source))
+
+	assert.ErrorContains(t, err, `test.yaml:33: visibleWhen of required field "colleague" reads "total"`)
+}
+
 func TestParseRejectsAFormOverTheFieldLimit(t *testing.T) {
 	var modes strings.Builder
 	for index := range MaxFormFields {
