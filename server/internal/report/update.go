@@ -3,35 +3,14 @@ package report
 import (
 	"context"
 	"fmt"
-	"log/slog"
 	"maps"
 	"slices"
-	"time"
 
 	"countersign/internal/store"
 )
 
-const (
-	// updateBatchSize bounds how long one update keeps submissions waiting for SQLite's writer.
-	updateBatchSize = 200
-	updateInterval  = 30 * time.Second
-)
-
-// RunUpdates calls UpdateEntries periodically until ctx is cancelled, so a reader finds a short queue.
-func (s *Service) RunUpdates(ctx context.Context, logger *slog.Logger) {
-	ticker := time.NewTicker(updateInterval)
-	defer ticker.Stop()
-	for {
-		select {
-		case <-ctx.Done():
-			return
-		case <-ticker.C:
-			if err := s.UpdateEntries(ctx); err != nil && ctx.Err() == nil {
-				logger.ErrorContext(ctx, "update report entries", "error", err)
-			}
-		}
-	}
-}
+// updateBatchSize bounds how long one update keeps submissions waiting for SQLite's writer.
+const updateBatchSize = 200
 
 // UpdateEntries brings report_entries up to date with the instances and the current definitions.
 // It writes nothing when they already agree, and keeps its progress when ctx is cancelled.
@@ -52,8 +31,8 @@ func (s *Service) updateBatch(ctx context.Context) (hasMore bool, err error) {
 	if err != nil {
 		return false, err
 	}
-	hasChanges, err := s.store.Read(ctx).HasReportChanges()
-	if err != nil || (!hasChanges && len(changedLayouts) == 0) {
+	lastChangeID, err := s.store.Read(ctx).GetLastReportChangeID()
+	if err != nil || (lastChangeID == 0 && len(changedLayouts) == 0) {
 		return false, err
 	}
 	err = s.store.Write(ctx, func(queries *store.Queries) error {

@@ -31,11 +31,11 @@ func (q *Queries) LockReportEntries() error {
 	return q.execOnPostgres("SELECT pg_advisory_xact_lock(?)", reportLockKey)
 }
 
-// HasReportChanges reports whether any instance is queued in report_changes.
-func (q *Queries) HasReportChanges() (bool, error) {
-	var hasChanges bool
-	err := q.db.Raw("SELECT EXISTS (SELECT 1 FROM report_changes)").Scan(&hasChanges).Error
-	return hasChanges, err
+// GetLastReportChangeID returns the highest id in report_changes, or 0 when no change is queued.
+func (q *Queries) GetLastReportChangeID() (int64, error) {
+	var id int64
+	err := q.db.Raw("SELECT COALESCE(MAX(id), 0) FROM report_changes").Scan(&id).Error
+	return id, err
 }
 
 // DequeueReportChanges deletes the oldest limit changes and returns their instance ids, which may repeat.
