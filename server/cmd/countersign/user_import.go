@@ -77,7 +77,7 @@ func importUsers(command *cobra.Command, application *app.App, path string, isDr
 }
 
 func readUserList(path string) (user.List, error) {
-	file, err := os.Open(path) //nolint:gosec // The administrator names the file.
+	file, err := os.Open(path)
 	if err != nil {
 		return user.List{}, err
 	}

@@ -140,7 +140,7 @@ func readDefinitionFiles(paths []string) ([]engine.DefinitionFile, error) {
 
 // readDefinitionSource stops one byte past the size limit, which the parser then reports.
 func readDefinitionSource(path string) ([]byte, error) {
-	file, err := os.Open(path) //nolint:gosec // The administrator names the file.
+	file, err := os.Open(path)
 	if err != nil {
 		return nil, err
 	}

@@ -1,6 +1,7 @@
 package auth
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"net/url"
@@ -100,17 +101,27 @@ func (s *Service) issueCode(queries *store.Queries, request Authorization, userI
 	})
 }
 
-// redeemCode consumes code in a transaction of its own, so that a refused attempt consumes it too.
-func (s *Service) redeemCode(ctx context.Context, code, verifier string) (store.AuthorizationCode, error) {
-	var record store.AuthorizationCode
-	err := s.store.Write(ctx, func(queries *store.Queries) (err error) {
-		record, err = queries.TakeAuthorizationCode(hashSecret(code), s.getTime())
+// redeemCode consumes code and, if verifier matches it, calls use in the same transaction, so that
+// a password change cannot come between the two. An attempt that ends in ErrInvalidGrant consumes
+// the code too.
+func (s *Service) redeemCode(ctx context.Context, code, verifier string, use func(*store.Queries, store.AuthorizationCode) error) error {
+	var refusal error
+	err := s.store.Write(ctx, func(queries *store.Queries) error {
+		record, err := queries.TakeAuthorizationCode(hashSecret(code), s.getTime())
+		if err != nil {
+			return replaceNotFound(err, ErrInvalidGrant)
+		}
+		err = ErrInvalidGrant
+		if isSameSecret(oauth2.S256ChallengeFromVerifier(verifier), record.CodeChallenge) {
+			err = use(queries, record)
+		}
+		if errors.Is(err, ErrInvalidGrant) {
+			refusal = err
+			return nil
+		}
 		return err
 	})
-	if err == nil && !isSameSecret(oauth2.S256ChallengeFromVerifier(verifier), record.CodeChallenge) {
-		err = ErrInvalidGrant
-	}
-	return record, replaceNotFound(err, ErrInvalidGrant)
+	return cmp.Or(err, refusal)
 }
 
 // replaceNotFound returns replacement if err is store.ErrNotFound, and err otherwise.

@@ -100,6 +100,14 @@ func (s *Service) runWithPassword(ctx context.Context, credentials Credentials, 
 		if !isMatch {
 			return s.recordAttempt(queries, key)
 		}
+		// The password can have been replaced during the comparison.
+		current, err := queries.LockUser(user.ID)
+		if err != nil {
+			return err
+		}
+		if current.PasswordHash != user.PasswordHash {
+			return ErrWrongCredentials
+		}
 		return operation(queries, user.ID)
 	})
 	if err == nil && !isMatch {

@@ -11,7 +11,7 @@ import (
 )
 
 // SetPasswordPath is the path of the page that invitation and password reset links open.
-const SetPasswordPath = "/auth/set-password" //nolint:gosec // A path, not a credential.
+const SetPasswordPath = "/auth/set-password"
 
 const (
 	invitationLifetime = 7 * 24 * time.Hour

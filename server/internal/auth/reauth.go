@@ -99,11 +99,15 @@ func (s *Service) checkBiometricKey(ctx context.Context, caller Caller, key stri
 }
 
 func (s *Service) checkFreshSignIn(ctx context.Context, caller Caller, code, verifier string) error {
-	record, err := s.redeemCode(ctx, code, verifier)
+	var codeUserID string
+	err := s.redeemCode(ctx, code, verifier, func(_ *store.Queries, record store.AuthorizationCode) error {
+		codeUserID = record.UserID
+		return nil
+	})
 	switch {
 	case errors.Is(err, ErrInvalidGrant):
 		return errNotConfirmed
-	case err == nil && record.UserID != caller.UserID:
+	case err == nil && codeUserID != caller.UserID:
 		return problem.Newf(problem.CodeReauthRequired, "You signed in to a different account. Sign in as %s to confirm.", caller.Email)
 	default:
 		return err

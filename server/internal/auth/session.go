@@ -67,38 +67,23 @@ func (s *Service) Authenticate(ctx context.Context, accessToken string) (Caller,
 }
 
 // ExchangeCode starts a session for the user to whom the authorization code was issued.
-func (s *Service) ExchangeCode(ctx context.Context, grant CodeGrant) (Tokens, error) {
-	code, err := s.redeemCode(ctx, grant.Code, grant.CodeVerifier)
-	if err != nil {
-		return Tokens{}, err
-	}
-	if code.RedirectURI != grant.RedirectURI {
-		return Tokens{}, ErrInvalidGrant
-	}
-	return s.StartSession(ctx, code.UserID, grant.DeviceName)
+func (s *Service) ExchangeCode(ctx context.Context, grant CodeGrant) (tokens Tokens, err error) {
+	err = s.redeemCode(ctx, grant.Code, grant.CodeVerifier, func(queries *store.Queries, code store.AuthorizationCode) (err error) {
+		if code.RedirectURI != grant.RedirectURI {
+			return ErrInvalidGrant
+		}
+		tokens, err = s.createSession(queries, code.UserID, grant.DeviceName)
+		return err
+	})
+	return tokens, err
 }
 
 // StartSession signs in userID, whose credentials the caller has already verified.
 func (s *Service) StartSession(ctx context.Context, userID, deviceName string) (tokens Tokens, err error) {
-	now := s.getTime()
-	biometricKey := generateSecret()
-	session := store.Session{
-		ID:               store.NewID(),
-		UserID:           userID,
-		DeviceName:       normalizeDeviceName(deviceName),
-		BiometricKeyHash: hashSecret(biometricKey),
-		CreatedAt:        now,
-		LastUsedAt:       now,
-		ExpiresAt:        now.Add(sessionIdleTimeout),
-	}
 	err = s.store.Write(ctx, func(queries *store.Queries) (err error) {
-		if err := queries.CreateSession(&session); err != nil {
-			return err
-		}
-		tokens, err = s.issueTokens(queries, session, "")
+		tokens, err = s.createSession(queries, userID, deviceName)
 		return err
 	})
-	tokens.BiometricKey = biometricKey
 	return tokens, err
 }
 
@@ -116,6 +101,9 @@ func (s *Service) Refresh(ctx context.Context, refreshToken string) (Tokens, err
 		}
 		session, err := queries.GetSession(token.SessionID, now)
 		if err != nil {
+			return err
+		}
+		if err := requireEnabledUser(queries, session.UserID); err != nil {
 			return err
 		}
 		remaining := min(sessionIdleTimeout, sessionMaxLifetime-now.Sub(session.CreatedAt))
@@ -151,10 +139,38 @@ func (s *Service) EndSession(ctx context.Context, caller Caller, sessionID strin
 	})
 }
 
-func (s *Service) issueTokens(queries *store.Queries, session store.Session, parentHash string) (Tokens, error) {
-	if _, err := queries.GetSessionUser(session.ID, s.getTime()); err != nil {
-		return Tokens{}, replaceNotFound(err, ErrInvalidGrant)
+func (s *Service) createSession(queries *store.Queries, userID, deviceName string) (Tokens, error) {
+	if err := requireEnabledUser(queries, userID); err != nil {
+		return Tokens{}, err
 	}
+	now := s.getTime()
+	biometricKey := generateSecret()
+	session := store.Session{
+		ID:               store.NewID(),
+		UserID:           userID,
+		DeviceName:       normalizeDeviceName(deviceName),
+		BiometricKeyHash: hashSecret(biometricKey),
+		CreatedAt:        now,
+		LastUsedAt:       now,
+		ExpiresAt:        now.Add(sessionIdleTimeout),
+	}
+	if err := queries.CreateSession(&session); err != nil {
+		return Tokens{}, err
+	}
+	tokens, err := s.issueTokens(queries, session, "")
+	tokens.BiometricKey = biometricKey
+	return tokens, err
+}
+
+func requireEnabledUser(queries *store.Queries, userID string) error {
+	user, err := queries.GetUser(userID)
+	if user.Disabled {
+		return ErrInvalidGrant
+	}
+	return err
+}
+
+func (s *Service) issueTokens(queries *store.Queries, session store.Session, parentHash string) (Tokens, error) {
 	accessToken, err := s.signJWT(accessClaims{s.newClaims(audienceAccess, session.UserID, AccessTokenLifetime), session.ID})
 	if err != nil {
 		return Tokens{}, err

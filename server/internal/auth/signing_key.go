@@ -22,7 +22,7 @@ func LoadSigningKey(dataDirectory string) ([]byte, error) {
 			return nil, fmt.Errorf("create signing key: %w", err)
 		}
 	}
-	key, err := os.ReadFile(path) //nolint:gosec // The administrator configures the directory.
+	key, err := os.ReadFile(path)
 	if err != nil {
 		return nil, fmt.Errorf("read signing key: %w", err)
 	}

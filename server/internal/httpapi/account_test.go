@@ -4,7 +4,9 @@ import (
 	"net/http"
 	"net/url"
 	"strings"
+	"sync"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -54,6 +56,29 @@ func TestChangedPasswordEndsOnlyOtherSessions(t *testing.T) {
 	requireSignedOut(t, tablet)
 	requireOAuthError(t, server.Anonymous.Post("/auth/token", pendingGrant), "invalid_grant")
 	apitest.RequireStatus(t, phone.Get("/me"), http.StatusOK)
+}
+
+func TestSignInThatOverlapsAPasswordChangeLeavesNoValidCode(t *testing.T) {
+	server, mira := newSignedInUser(t)
+	responses := make([]apitest.Response, 9)
+
+	var requests sync.WaitGroup
+	requests.Go(func() {
+		assert.Equal(t, http.StatusNoContent, changePassword(mira, apitest.Password, newPassword).Status)
+	})
+	for index := range responses {
+		requests.Go(func() {
+			time.Sleep(time.Duration(index) * 500 * time.Microsecond)
+			responses[index] = server.SubmitSignIn(mira.Email, apitest.Password)
+		})
+	}
+	requests.Wait()
+
+	for _, response := range responses {
+		if code := server.ParseRedirect(response).Query().Get("code"); code != "" {
+			requireOAuthError(t, server.Anonymous.Post("/auth/token", apitest.NewCodeGrant(code)), "invalid_grant")
+		}
+	}
 }
 
 func TestInvalidPasswordChangeNamesItsField(t *testing.T) {

@@ -100,6 +100,7 @@ func TestInvalidJSONBodyIsRefusedWithItsCause(t *testing.T) {
 		"missing key":   {`{}`, "submissionIds"},
 		"unknown key":   {`{"submissionIds":["a"],"admin":true}`, "admin"},
 		"wrong type":    {`{"submissionIds":[1]}`, "submissionIds.0"},
+		"huge exponent": {`{"submissionIds":[1e999999999]}`, "submissionIds.0"},
 		"too many ids":  {`{"submissionIds":[` + strings.Repeat(`"a",`, 50) + `"a"]}`, "50"},
 		"escaped NUL":   {`{"submissionIds":["a"],"biometricKey":"\\\u0000"}`, "NUL"},
 		"invalid UTF-8": {"{\"submissionIds\":[\"a\"],\"biometricKey\":\"\xff\"}", "UTF-8"},

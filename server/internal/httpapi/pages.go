@@ -12,7 +12,7 @@ import (
 
 const (
 	authorizePath      = "/auth/authorize"
-	forgotPasswordPath = "/auth/forgot-password" //nolint:gosec // A path, not a credential.
+	forgotPasswordPath = "/auth/forgot-password"
 )
 
 // registerPages adds the routes that a browser opens. None of them takes an access token.

@@ -54,6 +54,16 @@ func TestCodeWorksOnce(t *testing.T) {
 	requireOAuthError(t, server.Anonymous.Post("/auth/token", grant), "invalid_grant")
 }
 
+func TestWrongVerifierConsumesTheCode(t *testing.T) {
+	server, mira := newSignedInUser(t)
+	code := server.GetAuthorizationCode(mira.Email)
+	wrongGrant := apitest.NewCodeGrant(code)
+	wrongGrant.Set("code_verifier", "another-verifier")
+	server.Anonymous.Post("/auth/token", wrongGrant)
+
+	requireOAuthError(t, server.Anonymous.Post("/auth/token", apitest.NewCodeGrant(code)), "invalid_grant")
+}
+
 func TestCodeExpiresAfter60Seconds(t *testing.T) {
 	server, mira := newSignedInUser(t)
 	grant := apitest.NewCodeGrant(server.GetAuthorizationCode(mira.Email))

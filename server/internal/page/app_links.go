@@ -39,7 +39,7 @@ func NewSetup(title, serverURL string) (Setup, error) {
 		Title:      title,
 		ServerURL:  serverURL,
 		ConnectURL: connectURL,
-		QRCodeURL:  template.URL("data:image/png;base64," + base64.StdEncoding.EncodeToString(image)), //nolint:gosec // Fixed prefix and base64.
+		QRCodeURL:  template.URL("data:image/png;base64," + base64.StdEncoding.EncodeToString(image)),
 	}, nil
 }
 
@@ -55,8 +55,9 @@ func NewOpen(serverURL, taskID, instanceID string) Open {
 	return Open{AppURL: buildAppURL("open", query)}
 }
 
+// buildAppURL marks the result as safe, because html/template removes a URL with a custom scheme.
 func buildAppURL(action string, query url.Values) template.URL {
-	return template.URL("app.countersign://" + action + "?" + query.Encode()) //nolint:gosec // Fixed scheme and encoded query.
+	return template.URL("app.countersign://" + action + "?" + query.Encode())
 }
 
 func encodeQRCode(content string) ([]byte, error) {

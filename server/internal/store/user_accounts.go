@@ -1,5 +1,14 @@
 package store
 
+import "gorm.io/gorm/clause"
+
+// LockUser returns a user, or ErrNotFound, and blocks changes to the row until the transaction ends.
+func (q *Queries) LockUser(id string) (User, error) {
+	var user User
+	err := q.db.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Take(&user, "id = ?", id).Error
+	return user, err
+}
+
 // SetPasswordHash replaces the password of a user.
 func (q *Queries) SetPasswordHash(userID, hash string) error {
 	return q.db.Exec("UPDATE users SET password_hash = ? WHERE id = ?", hash, userID).Error

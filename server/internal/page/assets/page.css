@@ -129,6 +129,15 @@ input[aria-invalid='true'] {
   outline-offset: 1px;
 }
 
+input:focus-visible {
+  outline-offset: -1px;
+}
+
+input[readonly] {
+  border-color: var(--border);
+  background: var(--background);
+}
+
 .hint {
   margin-top: 6px;
   color: var(--text-muted);

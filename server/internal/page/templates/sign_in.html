@@ -7,7 +7,7 @@
   {{end}}
   <div>
     <label for="email">Email</label>
-    <input id="email" name="email" type="email" value="{{.Page.Email}}" autocomplete="username" autocapitalize="none" spellcheck="false" required {{if not .Page.Email}}autofocus{{end}} />
+    <input id="email" name="email" type="text" inputmode="email" autocorrect="off" value="{{.Page.Email}}" autocomplete="username" autocapitalize="none" spellcheck="false" required {{if not .Page.Email}}autofocus{{end}} />
   </div>
   <div>
     <label for="password">Password</label>
