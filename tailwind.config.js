@@ -23,6 +23,8 @@ module.exports = {
     // ThemeVariables sets these variables for the active colour scheme.
     colors: {
       transparent: 'transparent',
+      // Tailwind's base styles give placeholders this colour.
+      gray: { 400: 'var(--textMuted)' },
       ...mapTokens(tokens.light, (_, name) => `var(--${name})`),
     },
     fontFamily: tokens.fontFamily,

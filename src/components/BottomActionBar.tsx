@@ -1,4 +1,5 @@
-import type { PropsWithChildren } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,8 +14,9 @@ interface BottomActionBarProps extends PropsWithChildren {
 /** The last child of a ScreenFrame: a column of actions above the keyboard and home indicator. */
 export function BottomActionBar({ variant = 'surface', children }: BottomActionBarProps) {
   const insets = useSafeAreaInsets();
+  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
   return (
-    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+    <KeyboardStickyView offset={{ opened: insets.bottom + tabBarHeight }}>
       <View
         className={variant === 'surface' ? 'border-t border-border bg-surface' : 'bg-background'}
         style={{ paddingBottom: insets.bottom }}

@@ -19,7 +19,7 @@ export function ToggleSwitch({ label, value, onChange, isDisabled = false }: Tog
       onValueChange={onChange}
       disabled={isDisabled}
       hitSlop={12}
-      color={colors.primary}
+      color={colors.onPrimary}
       trackColor={{ false: colors.inputBorder, true: colors.primary }}
       thumbColor={colors.onPrimary}
     />

@@ -1,4 +1,5 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppIcon, AppText, type IconName } from '../components';
@@ -20,11 +21,10 @@ const TABS: Record<keyof MainTabRoutes, TabAppearance> = {
 
 interface TabButtonProps extends TabAppearance {
   isActive: boolean;
-  isRail: boolean;
   onPress: () => void;
 }
 
-function TabButton({ label, icon, activeIcon, isActive, isRail, onPress }: TabButtonProps) {
+function TabButton({ label, icon, activeIcon, isActive, onPress }: TabButtonProps) {
   const color = isActive ? 'primaryText' : 'textMuted';
   return (
     <Pressable
@@ -34,7 +34,7 @@ function TabButton({ label, icon, activeIcon, isActive, isRail, onPress }: TabBu
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}
-      className={`items-center gap-0.5 active:opacity-60 ${isRail ? 'py-3' : 'grow py-2'}`}
+      className="grow items-center gap-0.5 py-2 active:opacity-60"
     >
       {/* Android drops the corner radius of a view that gains a background later, unless it clips. */}
       <View
@@ -56,8 +56,10 @@ function TabButton({ label, icon, activeIcon, isActive, isRail, onPress }: TabBu
 }
 
 export function MainTabBar({ state, navigation, insets, isRail }: BottomTabBarProps & { isRail: boolean }) {
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
     <View
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       role="tablist"
       className={isRail ? 'border-r border-border bg-background' : 'border-t border-border bg-surface'}
       style={
@@ -66,13 +68,12 @@ export function MainTabBar({ state, navigation, insets, isRail }: BottomTabBarPr
           : { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }
       }
     >
-      <View className={isRail ? 'w-24' : 'w-full max-w-readable flex-row self-center'}>
+      <View className={isRail ? 'max-h-[400px] w-24 flex-1' : 'w-full max-w-readable flex-row self-center'}>
         {state.routes.map((route, index) => (
           <TabButton
             key={route.key}
             {...TABS[route.name as keyof MainTabRoutes]}
             isActive={index === state.index}
-            isRail={isRail}
             onPress={() => {
               // Lists listen to tabPress to scroll to their top.
               navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });

@@ -34,7 +34,7 @@ export function SelectionBar({ selection, onDecided }: SelectionBarProps) {
             {isAtLimit ? `At most ${MAX_BULK_TASK_COUNT} at a time` : hint}
           </AppText>
         </View>
-        {firstTask && !isAtLimit && (
+        {selection.canSelectAll && (
           <AppButton
             label="Select all"
             accessibilityLabel="Select all at this step"

@@ -93,10 +93,10 @@ export const TaskCard = memo(function TaskCard({
           <IconTile icon={getWorkflowIcon(task.icon)} />
         )}
         <View className="flex-1">
-          <AppText variant="cardTitle" numberOfLines={2}>
+          <AppText variant="cardTitle" numberOfLines={3}>
             {task.title}
           </AppText>
-          <AppText variant="secondary" color="textMuted" numberOfLines={2}>
+          <AppText variant="secondary" color="textMuted" numberOfLines={3}>
             {stepText}
           </AppText>
         </View>
@@ -109,14 +109,16 @@ export const TaskCard = memo(function TaskCard({
             {dueText}
           </AppText>
         </View>
-        {amountText && (
-          <AppText variant="label" weight="bold">
-            {amountText}
-          </AppText>
-        )}
-        {marks.map((mark) => (
-          <ToneBadge key={mark.label} {...mark} />
-        ))}
+        <View className="max-w-full flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
+          {amountText && marks.length < 2 && (
+            <AppText variant="label" weight="bold">
+              {amountText}
+            </AppText>
+          )}
+          {marks.map((mark) => (
+            <ToneBadge key={mark.label} {...mark} />
+          ))}
+        </View>
       </View>
     </PressableCard>
   );

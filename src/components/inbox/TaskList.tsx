@@ -24,7 +24,7 @@ const getRowType = ({ type }: InboxRow) => type;
 
 export function TaskList({ list, selection, openTaskId, onOpenTask, header, fallback }: TaskListProps) {
   const now = useCurrentTime();
-  const rows = useMemo(() => buildInboxRows(list.items, now), [list.items, now]);
+  const rows = useMemo(() => buildInboxRows(selection.visibleTasks, now), [selection.visibleTasks, now]);
 
   function renderRow(row: InboxRow) {
     if (row.type === 'heading') return <SectionHeading title={row.id} />;

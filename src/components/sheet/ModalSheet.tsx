@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -13,7 +13,7 @@ import { IconTile } from '../IconTile';
 import { SheetStack, useSheetPresentation } from './SheetStack';
 
 const ANIMATION_DURATION_MS = 200;
-/** Added to the closing animation, so that the native modal is dismissed before the next. */
+/** Added to the closing animation, so that the native modal is dismissed before `onClosed`. */
 const DISMISSAL_MARGIN_MS = 80;
 
 export interface ModalSheetProps extends PropsWithChildren {
@@ -57,9 +57,17 @@ export function ModalSheet({ isVisible, onClosed, ...panelProps }: ModalSheetPro
     <Modal
       isVisible={isOnTop}
       aria-label={panelProps.title}
-      onBackdropPress={panelProps.onClose}
       onBackButtonPress={panelProps.onClose}
-      backdropColor={colors.scrim}
+      // The default backdrop takes the screen reader's focus and has no label.
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={panelProps.onClose}
+          style={{ flex: 1, backgroundColor: colors.scrim }}
+        />
+      }
       backdropOpacity={0.55}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
