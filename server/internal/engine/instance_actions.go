@@ -42,19 +42,15 @@ func (e *Engine) AddComment(ctx context.Context, caller auth.Caller, remark Rema
 }
 
 func (tx *transaction) notifyOfComment(text string) error {
-	userIDs, err := tx.q.ListEnabledParticipantIDs(tx.instance.ID)
+	var assignees []store.Assignee
+	for _, task := range tx.listOpenTasks() {
+		assignees = append(assignees, task.Assignee)
+	}
+	userIDs, err := tx.q.ListAudienceIDs(tx.instance.ID, assignees, tx.now)
 	if err != nil {
 		return err
 	}
-	for _, task := range tx.listOpenTasks() {
-		holderIDs, err := tx.listHolderIDs(task)
-		if err != nil {
-			return err
-		}
-		userIDs = append(userIDs, holderIDs...)
-	}
-	slices.Sort(userIDs)
-	userIDs = slices.DeleteFunc(slices.Compact(userIDs), func(userID string) bool { return userID == tx.actor.UserID })
+	userIDs = slices.DeleteFunc(userIDs, func(userID string) bool { return userID == tx.actor.UserID })
 	body := tx.actor.DisplayName + ": " + formatExcerpt(text)
 	return tx.notify(tx.newNotifications(userIDs, store.NotificationCommentAdded, nil, body))
 }

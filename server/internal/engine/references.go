@@ -55,8 +55,8 @@ func (tx *transaction) checkPeople(values workflow.Values) error {
 
 // checkAttachments returns, by field key, the uploads that a submission adds to
 // the instance. The key of a file attached to the step is "".
-func (tx *transaction) checkAttachments(values workflow.Values, stepAttachmentIDs []string) (map[string][]string, error) {
-	fieldKeysByID, err := tx.collectAttachments(values, stepAttachmentIDs)
+func (tx *transaction) checkAttachments(values workflow.Values, submission Submission) (map[string][]string, error) {
+	fieldKeysByID, err := tx.collectAttachments(values, submission)
 	if err != nil || len(fieldKeysByID) == 0 {
 		return nil, err
 	}
@@ -97,13 +97,16 @@ func (tx *transaction) checkAttachments(values workflow.Values, stepAttachmentID
 
 // collectAttachments maps each attachment that is new to its field, or attached
 // to the step, to its field key. A file belongs to one field, whose viewGroups protect it.
-func (tx *transaction) collectAttachments(values workflow.Values, stepAttachmentIDs []string) (map[string]string, error) {
-	fieldKeysByID := make(map[string]string, len(stepAttachmentIDs))
-	for _, id := range stepAttachmentIDs {
+func (tx *transaction) collectAttachments(values workflow.Values, submission Submission) (map[string]string, error) {
+	fieldKeysByID := make(map[string]string, len(submission.AttachmentIDs))
+	for _, id := range submission.AttachmentIDs {
 		fieldKeysByID[id] = ""
 	}
-	for _, reference := range tx.version.ListReferences(workflow.FieldAttachment, values) {
-		delete(fieldKeysByID, reference.ID)
+	// The submitted values count too: the file of a hidden field must not become a file of the step.
+	for _, fieldValues := range []workflow.Values{values, submission.Values} {
+		for _, reference := range tx.version.ListReferences(workflow.FieldAttachment, fieldValues) {
+			delete(fieldKeysByID, reference.ID)
+		}
 	}
 	for _, reference := range tx.listNewReferences(workflow.FieldAttachment, values) {
 		if fieldKey, isRepeated := fieldKeysByID[reference.ID]; isRepeated && fieldKey != reference.FieldKey {

@@ -179,7 +179,7 @@ func (tx *transaction) acceptAnswer(submission Submission, confirmedBy string) (
 	if err := tx.checkPeople(applied.Values); err != nil {
 		return nil, err
 	}
-	attachmentLinks, err := tx.checkAttachments(applied.Values, submission.AttachmentIDs)
+	attachmentLinks, err := tx.checkAttachments(applied.Values, submission)
 	if err != nil {
 		return nil, err
 	}

@@ -8,6 +8,7 @@ import (
 	"countersign/internal/auth"
 	"countersign/internal/problem"
 	"countersign/internal/store"
+	"countersign/internal/workflow"
 )
 
 // Transfer gives a task to another user.
@@ -106,6 +107,9 @@ func (tx *transaction) transferToUser(task *store.Task, transfer Transfer, kind 
 	case assignee == task.Assignee:
 		return newFieldError("userId", "This person already has the task")
 	case !target.isEmpty():
+		if err := tx.checkRequiredFieldAccess(task, transfer.UserID); err != nil {
+			return err
+		}
 		return tx.transferTask(task, target, kind, strings.TrimSpace(transfer.Comment))
 	case transfer.UserID == "" || !tx.listIneligibleUsers(task)[transfer.UserID]:
 		return newFieldError("userId", messageUnknownPerson)
@@ -114,6 +118,24 @@ func (tx *transaction) transferToUser(task *store.Task, transfer Transfer, kind 
 	default:
 		return newFieldError("userId", "This person already takes part in this step")
 	}
+}
+
+// checkRequiredFieldAccess refuses a user whose form would lack a required
+// viewGroups field, because the step would then finish without its value.
+func (tx *transaction) checkRequiredFieldAccess(task *store.Task, userID string) error {
+	groups, err := tx.q.ListUserGroups(userID)
+	if err != nil {
+		return err
+	}
+	step := tx.version.FindStep(task.StepID)
+	for _, field := range tx.version.Fields {
+		isShown := field.VisibleWhen == nil || field.VisibleWhen.Matches(tx.values)
+		isMissing := isShown && step.Fields[field.Key] == workflow.ModeRequired && tx.values[field.Key] == nil
+		if isMissing && !field.CanView(groups) {
+			return newFieldError("userId", "This person is not allowed to fill in “"+field.Label+"”")
+		}
+	}
+	return nil
 }
 
 func isInitiator(caller auth.Caller, instance *store.Instance) bool {

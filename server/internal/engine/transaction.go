@@ -59,7 +59,7 @@ func (e *Engine) publishChange(ctx context.Context, tx *transaction) {
 	assignees := append(tx.affectedAssignees, store.NewGroupAssignee(tx.instance.OwnerGroup))
 	userIDs, err := e.options.Store.Read(ctx).ListAudienceIDs(tx.instance.ID, assignees, tx.now)
 	if err != nil {
-		slog.ErrorContext(ctx, "list the audience of a change", "instance_id", tx.instance.ID, "error", err)
+		slog.ErrorContext(ctx, "list the audience of a change", "instanceId", tx.instance.ID, "error", err)
 	}
 	e.options.Listener(Change{InstanceID: tx.instance.ID, UserIDs: userIDs, Notifications: tx.notifications})
 }

@@ -1,9 +1,6 @@
 package httpapi_test
 
 import (
-	"bytes"
-	"errors"
-	"mime/multipart"
 	"net/http"
 	"testing"
 
@@ -18,16 +15,7 @@ import (
 func (o *organization) addUpload(user *apitest.Client) string {
 	o.t.Helper()
 	id := store.NewID()
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	require.NoError(o.t, errors.Join(form.WriteField("id", id), form.WriteField("kind", "document")))
-	file, err := form.CreateFormFile("file", "note.txt")
-	require.NoError(o.t, err)
-	_, err = file.Write([]byte("A note"))
-	require.NoError(o.t, errors.Join(err, form.Close()))
-	request := user.NewRequest(http.MethodPost, "/attachments", &body)
-	request.Header.Set("Content-Type", form.FormDataContentType())
-	apitest.RequireStatus(o.t, user.Do(request), http.StatusCreated)
+	apitest.RequireStatus(o.t, user.Upload(apitest.NewDocumentUpload(id, []byte("A note"))), http.StatusCreated)
 	return id
 }
 
@@ -77,6 +65,16 @@ func TestRestrictedAttachmentCannotMoveToAnOpenField(t *testing.T) {
 	task := o.startReview(object{"bankFiles": ids})
 
 	o.requireFieldError(o.mira.Post("/submissions", newAnswer(o.mira, task, "approve", object{"values": object{"files": ids}})), "files")
+}
+
+func TestAttachmentOfAHiddenFieldIsNotSubmitted(t *testing.T) {
+	o := newOrganization(t)
+	o.applyWorkflow("contract", "label: Bank files,", "label: Bank files, visibleWhen: { field: subject, operator: isEmpty },")
+	ids := []string{o.addUpload(o.tomas)}
+
+	result := o.submit(o.tomas, mergeObjects(newContractSubmission("board", object{"bankFiles": ids}), object{"attachmentIds": ids}))
+
+	assert.Empty(t, o.getInstance(o.zoe, result.InstanceID).Attachments)
 }
 
 func TestLaterStepKeepsAnotherUsersAttachmentAndAddsItsOwn(t *testing.T) {

@@ -156,6 +156,14 @@ func TestTaskCannotBeDelegatedToADisabledUser(t *testing.T) {
 	o.requireFieldError(delegateTask(o.mira, o.startPurchase(), o.otto), "userId")
 }
 
+func TestTaskCannotBeDelegatedPastARequiredRestrictedField(t *testing.T) {
+	o := newOrganization(t)
+	o.applyWorkflow("contract", "subject: editable, margin: readOnly", "subject: editable, margin: required")
+	task, _ := o.startBoardApproval()
+
+	assert.Contains(t, o.requireFieldError(delegateTask(o.zoe, task, o.otto), "userId"), "Margin")
+}
+
 func TestTransferCannotGiveOnePersonTwoParallelApprovals(t *testing.T) {
 	o := newOrganization(t)
 	zoeTask, priyaTask := o.startBoardApproval()

@@ -2,6 +2,7 @@ package store
 
 import (
 	"errors"
+	"strconv"
 	"time"
 )
 
@@ -53,9 +54,10 @@ func (q *Queries) ListInboxTasks(viewer Viewer, filter InboxFilter) (tasks []Tas
 		statement += " AND (due_at, id) > (@afterTime, @afterID)"
 		arguments["afterTime"], arguments["afterID"] = filter.After.Time, filter.After.ID
 	}
-	arguments["limit"] = filter.Limit
+	// SQLite compiles a statement again each time its LIMIT is bound.
+	statement += " ORDER BY due_at, id LIMIT " + strconv.Itoa(filter.Limit)
 
-	rows, err := q.db.Raw(statement+" ORDER BY due_at, id LIMIT @limit", arguments).Rows()
+	rows, err := q.db.Raw(statement, arguments).Rows()
 	if err != nil {
 		return nil, err
 	}

@@ -77,16 +77,8 @@ func (q *Queries) scopeInstances(viewer Viewer, filter InstanceFilter) (query *g
 	return query, "participants.started_at", "participants.instance_id"
 }
 
-// ListEnabledParticipantIDs returns the enabled users who have acted on an instance.
-func (q *Queries) ListEnabledParticipantIDs(instanceID string) ([]string, error) {
-	var ids []string
-	err := q.db.Raw(`SELECT user_id FROM participants JOIN users ON users.id = user_id
-		WHERE instance_id = ? AND NOT disabled`, instanceID).Scan(&ids).Error
-	return ids, err
-}
-
-// ListAudienceIDs returns the participants of an instance, and the users whom
-// assignees name, with their substitutes.
+// ListAudienceIDs returns the enabled users among the participants of an
+// instance, the users whom assignees name, and their substitutes.
 func (q *Queries) ListAudienceIDs(instanceID string, assignees []Assignee, now time.Time) ([]string, error) {
 	var userIDs, groupNames []string
 	for _, assignee := range assignees {
@@ -97,10 +89,11 @@ func (q *Queries) ListAudienceIDs(instanceID string, assignees []Assignee, now t
 		}
 	}
 	var ids []string
-	err := q.db.Raw(`SELECT user_id FROM participants WHERE instance_id = ?
-		UNION SELECT user_id FROM user_groups WHERE group_name IN ?
-		UNION SELECT id FROM users WHERE id IN ?
-		UNION SELECT substitute_id FROM absences WHERE user_id IN ? AND starts_at <= ? AND ends_at > ?`,
+	err := q.db.Raw(`SELECT id FROM users WHERE NOT disabled AND id IN (
+		SELECT user_id FROM participants WHERE instance_id = ?
+		UNION ALL SELECT user_id FROM user_groups WHERE group_name IN ?
+		UNION ALL SELECT id FROM users WHERE id IN ?
+		UNION ALL SELECT substitute_id FROM absences WHERE user_id IN ? AND starts_at <= ? AND ends_at > ?)`,
 		instanceID, groupNames, userIDs, userIDs, now, now).Scan(&ids).Error
 	return ids, err
 }
