@@ -1,10 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { useEffect } from 'react';
 import { Text } from 'react-native';
 
 import type { FormField, Path, TaskDetail, WorkflowDefinition } from '../../src/api/api.types';
 import { ReauthenticationContext } from '../../src/hooks/useReauthentication';
-import type { AppStackRoutes, FormRouteParams } from '../../src/navigation/types';
+import type { AppScreenProps, AppStackRoutes, FormRouteParams } from '../../src/navigation/types';
 import { FormScreen } from '../../src/screens/FormScreen';
 import { ScannerScreen } from '../../src/screens/ScannerScreen';
 import { StubServer } from './StubServer';
@@ -14,7 +15,6 @@ import { buildTaskDetail, buildTaskPage, RECEIPT } from './workBuilders';
 configure({ asyncUtilTimeout: 20_000 });
 
 const Stack = createNativeStackNavigator<AppStackRoutes>();
-const TabsScreen = () => <Text>Inbox screen</Text>;
 
 /** Builds an optional, editable field whose key is `label` in lower case. */
 export function buildField(
@@ -127,16 +127,18 @@ export class FormFixture {
     await this.renderForm({ taskId: '1' });
   }
 
-  /** Renders the Form screen, or the Scanner screen without `params`. */
+  /** Opens the Form screen, or the Scanner screen without `params`, above a stand-in for the tabs. */
   async renderForm(params?: FormRouteParams): Promise<void> {
+    function TabsScreen({ navigation }: AppScreenProps<'Tabs'>) {
+      useEffect(() => (params ? navigation.push('Form', params) : navigation.push('Scanner')), [navigation]);
+      return <Text>Inbox screen</Text>;
+    }
+
     render(
       <ReauthenticationContext value={this.confirmIdentity}>
-        <Stack.Navigator
-          initialRouteName={params ? 'Form' : 'Scanner'}
-          screenOptions={{ headerShown: false }}
-        >
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabsScreen} />
-          <Stack.Screen name="Form" component={FormScreen} initialParams={params} />
+          <Stack.Screen name="Form" component={FormScreen} />
           <Stack.Screen name="Scanner" component={ScannerScreen} />
         </Stack.Navigator>
       </ReauthenticationContext>,

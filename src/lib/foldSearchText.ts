@@ -5,3 +5,7 @@ export function foldSearchText(text: string): string {
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
 }
+
+export function matchesSearch(query: string, texts: (string | undefined)[]): boolean {
+  return foldSearchText(texts.join('\n')).includes(foldSearchText(query));
+}

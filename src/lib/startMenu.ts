@@ -1,14 +1,10 @@
 import type { WorkflowDefinition } from '../api/api.types';
-import { foldSearchText } from './foldSearchText';
+import { matchesSearch } from './foldSearchText';
 
 export interface ApplicationGroup {
   /** The application's name. */
   id: string;
   definitions: WorkflowDefinition[];
-}
-
-export function matchesSearch(query: string, texts: (string | undefined)[]): boolean {
-  return foldSearchText(texts.join('\n')).includes(foldSearchText(query));
 }
 
 /** Groups the startable workflows that match `query` by application, in alphabetical order. */

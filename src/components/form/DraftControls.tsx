@@ -25,7 +25,7 @@ export function DraftStatus({ draftId }: { draftId: string }) {
   );
 }
 
-export function DiscardDraftButton({ draftId, onDiscarded }: { draftId: string; onDiscarded: () => void }) {
+export function DiscardDraftButton({ draftId, onDiscarded }: { draftId: string; onDiscarded?: () => void }) {
   const { drafts } = useAccount();
   const showToast = useShowToast();
   const hasDraft = useHasEditableDraft(draftId);
@@ -35,7 +35,7 @@ export function DiscardDraftButton({ draftId, onDiscarded }: { draftId: string; 
     setIsConfirming(false);
     void drafts.discard(draftId);
     showToast('Draft discarded', 'neutral');
-    onDiscarded();
+    onDiscarded?.();
   }
 
   return (

@@ -10,6 +10,7 @@ import { FormBody } from './FormBody';
 import { FormSessionContext, type FormSession, type FormSubject } from './FormSession';
 import { PathButtons } from './PathButtons';
 import { SubmissionNotice } from './SubmissionNotice';
+import { useDiscardCount } from './useDiscardCount';
 import { useDraftForm } from './useDraftForm';
 import { useFormErrors } from './useFormErrors';
 import { useFormSubmission } from './useFormSubmission';
@@ -20,15 +21,18 @@ interface FormEditorProps extends PropsWithChildren {
   blockingMessage?: string;
   /** The submission was accepted or queued. */
   onDone: () => void;
-  onDiscarded: () => void;
+  /** The user discarded the draft from this form. */
+  onDiscarded?: () => void;
 }
 
 /** The scrolling form below `children`, and its path buttons. */
 export function FormEditor(props: FormEditorProps) {
-  const { form, storedValues } = props.subject;
-  // When the server's form or values change, the state is built again from them and the draft.
+  const { draftId, form, storedValues } = props.subject;
+  // The state is built again when the server's form or values change, or the draft is discarded.
   const contentKey = useMemo(() => JSON.stringify([form.fields, storedValues]), [form.fields, storedValues]);
-  return <EditorContent key={contentKey} {...props} />;
+  const discardCount = useDiscardCount(draftId);
+  const subject = discardCount === 0 ? props.subject : { ...props.subject, isDraftSavedOnOpen: false };
+  return <EditorContent key={`${discardCount}/${contentKey}`} {...props} subject={subject} />;
 }
 
 function EditorContent({ subject, blockingMessage, onDone, onDiscarded, children }: FormEditorProps) {

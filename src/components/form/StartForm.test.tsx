@@ -48,6 +48,13 @@ it('copies an earlier request into a draft, without its files or the values of l
   expect(fixture.drafts.map(({ values }) => values)).toEqual([{ subject: 'Dock scanners' }]);
 });
 
+it('leaves no draft when a copied request is discarded', async () => {
+  await openStartForm([SUBJECT], { initialValues: { subject: 'Dock scanners' } });
+  await pressControl('Discard draft');
+  await pressControl('Discard');
+  expect(fixture.drafts).toEqual([]);
+});
+
 it('explains a workflow that the user cannot start', async () => {
   await openStartForm([], { definitionId: 'retired' });
   expect(await screen.findByText('You can’t start this workflow')).toBeOnTheScreen();

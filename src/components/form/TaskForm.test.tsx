@@ -8,7 +8,7 @@ import {
   pressControl,
 } from '../../../dev/testing/FormFixture';
 import { createProblem } from '../../../dev/testing/StubServer';
-import { buildTaskDetail } from '../../../dev/testing/workBuilders';
+import { buildTaskDetail, saveTestDraft, submitTestDraft } from '../../../dev/testing/workBuilders';
 
 const fixture = new FormFixture();
 
@@ -196,6 +196,24 @@ describe('drafts', () => {
     await pressControl('Discard');
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('scratched');
     expect(fixture.drafts).toEqual([]);
+  });
+
+  it('returns to the stored values when its queued submission is discarded from the Outbox', async () => {
+    await fixture.openTask([NOTE], { values: { note: 'scratched' } });
+    await fixture.setConnected(false);
+    changeText('Note', 'dented');
+    const { account } = fixture.device;
+    const submission = await act(() => submitTestDraft(account, fixture.drafts[0]!.id));
+    await act(() => account.outbox.discard(submission.id));
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('scratched');
+  });
+
+  it('offers no path once the task is queued from elsewhere', async () => {
+    await fixture.openTask([NOTE]);
+    await fixture.setConnected(false);
+    const { account } = fixture.device;
+    await act(() => submitTestDraft(account, saveTestDraft(account, { taskId: '1' })));
+    expect(screen.queryByRole('button', { name: 'Submit' })).toBeNull();
   });
 
   it('is read-only while its submission is queued', async () => {

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 
-import { useAccount } from '../../../context/AccountContext';
+import { useAccount, useAccountSelector } from '../../../context/AccountContext';
 import type { ApiError } from '../../api/ApiError';
 import type { TaskDetail } from '../../api/api.types';
 import { useTask } from '../../hooks/useTasks';
 import { createId } from '../../lib/createId';
+import { findTaskDraft } from '../../store/work/workSelectors';
 import { ScreenFrame, StackHeader } from '..';
 import { OfflineBanner } from '../sync/SyncBanners';
 import { DraftStatus } from './DraftControls';
@@ -25,6 +26,14 @@ function findBlockingMessage(task: TaskDetail, userId: string, error?: ApiError)
   return undefined;
 }
 
+/** The id of the task's draft, wherever it was created. It outlives the draft, whose submission names it. */
+function useTaskDraftId(taskId: string): string {
+  const storedId = useAccountSelector(({ work }) => findTaskDraft(work, taskId)?.id);
+  const [draftId, setDraftId] = useState(() => storedId ?? createId());
+  if (storedId && storedId !== draftId) setDraftId(storedId);
+  return draftId;
+}
+
 interface TaskFormProps {
   taskId: string;
   /** The task needs nothing more from the user. */
@@ -35,9 +44,9 @@ interface TaskFormProps {
 
 /** A task's form, as a screen or a detail pane. Give it the task id as its key. */
 export function TaskForm({ taskId, onDone, onBack }: TaskFormProps) {
-  const { drafts, userId } = useAccount();
+  const { userId } = useAccount();
   const { data: task, error, refresh, updatedAt } = useTask(taskId);
-  const [draftId, setDraftId] = useState(() => drafts.findByTask(taskId)?.id ?? createId());
+  const draftId = useTaskDraftId(taskId);
 
   return (
     <ScreenFrame>
@@ -63,7 +72,6 @@ export function TaskForm({ taskId, onDone, onBack }: TaskFormProps) {
           }}
           blockingMessage={findBlockingMessage(task, userId, error)}
           onDone={onDone}
-          onDiscarded={() => setDraftId(createId())}
         >
           <OfflineBanner updatedAt={updatedAt} />
           <TaskSummary task={task} userId={userId} />

@@ -7,7 +7,7 @@ import type { Person } from '../../api/api.types';
 import { useCachedList } from '../../hooks/useCachedList';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { matchesSearch } from '../../lib/startMenu';
+import { matchesSearch } from '../../lib/foldSearchText';
 import {
   InitialsAvatar,
   ListRow,

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { FieldValues, FormField, Person } from '../../api/api.types';
 import { formatFieldValue, getTableRows, isEmptyValue } from '../../lib/fields';
-import { AppButton, RowGroup, SectionHeading, ValueRow } from '..';
+import { AppButton, AppText, RowGroup, SectionHeading, ValueRow } from '..';
 import { LineItemSummary } from './LineItemSummary';
 
 const INITIAL_ROW_COUNT = 20;
@@ -23,13 +23,16 @@ export function FieldValueRows({ fields, values, people }: FieldValueRowsProps) 
   const tableFields = [...tables, ...tables.flatMap(getTotals)];
   const otherFields = filledFields.filter((field) => !tableFields.includes(field));
 
-  const renderValueRow = (field: FormField) => (
-    <ValueRow
-      key={field.key}
-      label={field.label}
-      value={formatFieldValue(field, values[field.key], { people })}
-    />
-  );
+  function renderValueRow(field: FormField) {
+    const Row = field.multiline ? ParagraphRow : ValueRow;
+    return (
+      <Row
+        key={field.key}
+        label={field.label}
+        value={formatFieldValue(field, values[field.key], { people })}
+      />
+    );
+  }
 
   return (
     <>
@@ -40,6 +43,15 @@ export function FieldValueRows({ fields, values, people }: FieldValueRowsProps) 
         </TableRows>
       ))}
     </>
+  );
+}
+
+function ParagraphRow({ label, value }: { label: string; value: string }) {
+  return (
+    <View accessible className="gap-1 px-card-padding py-3">
+      <AppText color="textMuted">{label}</AppText>
+      <AppText selectable>{value}</AppText>
+    </View>
   );
 }
 

@@ -20,7 +20,8 @@ import { StartDrafts } from '../../components/start/StartDrafts';
 import { SyncBanners } from '../../components/sync/SyncBanners';
 import { useDefinitions } from '../../hooks/useDefinitions';
 import { useStartDrafts } from '../../hooks/useDrafts';
-import { groupStartableWorkflows, matchesSearch, type ApplicationGroup } from '../../lib/startMenu';
+import { matchesSearch } from '../../lib/foldSearchText';
+import { groupStartableWorkflows, type ApplicationGroup } from '../../lib/startMenu';
 import type { TabScreenProps } from '../../navigation/types';
 
 export function StartScreen({ navigation }: TabScreenProps<'Start'>) {

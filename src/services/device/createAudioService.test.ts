@@ -1,4 +1,5 @@
 import { setAudioModeAsync } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import { createAudioService } from './createAudioService';
 
@@ -24,6 +25,11 @@ jest.mock('expo-audio', () => ({
   AudioModule: { AudioRecorder: jest.fn(() => mockRecorder) },
   createAudioPlayer: () => mockPlayer,
   setAudioModeAsync: jest.fn(),
+}));
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: jest.fn(async () => undefined),
 }));
 
 const audio = createAudioService();
@@ -54,6 +60,14 @@ describe('recording', () => {
       [{ allowsRecording: true, playsInSilentMode: true }],
       [{ allowsRecording: false, playsInSilentMode: true }],
     ]);
+  });
+
+  it('keeps the screen on until it stops', async () => {
+    const recorder = await audio.startRecording();
+    expect(activateKeepAwakeAsync).toHaveBeenCalledWith('voice-note');
+    expect(deactivateKeepAwake).not.toHaveBeenCalled();
+    await recorder.stop();
+    expect(deactivateKeepAwake).toHaveBeenCalledWith('voice-note');
   });
 
   it('reads the duration before stop resets it', async () => {

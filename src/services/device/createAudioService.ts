@@ -6,6 +6,7 @@ import {
   setAudioModeAsync,
   type RecordingOptions,
 } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 
 import type { AudioService, PlaybackStatus, VoicePlayer, VoiceRecorder } from '../AudioService';
@@ -17,6 +18,7 @@ const RECORDING_OPTIONS: RecordingOptions = {
   bitRate: 64_000,
   isMeteringEnabled: true,
 };
+const KEEP_AWAKE_TAG = 'voice-note';
 const SILENCE_DB = -60;
 const PLAYBACK_UPDATE_INTERVAL_MS = 200;
 
@@ -38,6 +40,7 @@ async function startRecording(): Promise<VoiceRecorder> {
 
   async function releaseRecorder() {
     recorder.release();
+    deactivateKeepAwake(KEEP_AWAKE_TAG).catch(() => undefined);
     await setAudioMode(false);
   }
 
@@ -45,6 +48,8 @@ async function startRecording(): Promise<VoiceRecorder> {
     // Without options here, iOS records over the previous file.
     await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
     recorder.record();
+    // The screen lock would send the app to the background, which ends the recording.
+    activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(() => undefined);
   } catch (error) {
     await releaseRecorder();
     throw error;

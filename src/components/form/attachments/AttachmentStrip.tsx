@@ -81,7 +81,7 @@ function AddTile({ label, isBusy, onPress, isWide }: AddAction & { isWide: boole
   const { colors } = useAppTheme();
   const shapeClass = isWide
     ? '-mt-1 min-h-[52px] w-full rounded-control px-3 py-2'
-    : 'h-20 w-20 rounded-card';
+    : 'h-[72px] w-[72px] rounded-card';
   return (
     <Pressable
       role="button"

@@ -21,7 +21,7 @@ interface FileTileProps {
 
 function FileTile({ leading, title, subtitle, action }: FileTileProps) {
   const tileClass =
-    'min-h-20 flex-row items-center gap-3 rounded-card border border-border bg-surface py-2 pl-3 pr-6';
+    'min-h-[72px] flex-row items-center gap-3 rounded-card border border-border bg-surface py-2 pl-3 pr-6';
   const content = (
     <>
       {leading}
@@ -95,7 +95,7 @@ function PhotoTile({ attachment, uri }: { attachment: Attachment; uri: string })
         role="button"
         aria-label={`View ${attachment.fileName}`}
         onPress={() => setIsOpen(true)}
-        className="h-20 w-20 overflow-hidden rounded-card bg-surface-muted active:opacity-70"
+        className="h-[72px] w-[72px] overflow-hidden rounded-card bg-surface-muted active:opacity-70"
       >
         <Image accessibilityLabel="" source={{ uri }} cachePolicy="memory" style={StyleSheet.absoluteFill} />
       </Pressable>

@@ -7,9 +7,9 @@ import { LabeledControl } from '../..';
 import { AttachmentStrip } from '../attachments/AttachmentStrip';
 import { useAttachmentSources } from '../attachments/useAttachmentSources';
 import { useFormSession, type FormInput } from '../FormSession';
-import { useFieldValue, type FieldProps } from './useFieldValue';
+import { useFieldValue, type FieldInputProps } from './useFieldValue';
 
-export function AttachmentFieldInput(props: FieldProps) {
+export function AttachmentFieldInput(props: FieldInputProps) {
   const { drafts } = useAccount();
   const { draftId, storedAttachments, saveDraft } = useFormSession();
   const { getValues } = useFormContext<FormInput>();

@@ -2,10 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { matchesSearch } from '../../../lib/startMenu';
+import { matchesSearch } from '../../../lib/foldSearchText';
 import { AppIcon, AppText, LabeledControl, ModalSheet, NoResultsState, PillGroup, SearchField } from '../..';
 import { PickerBox } from '../PickerBox';
-import { useFieldValue, type FieldProps } from './useFieldValue';
+import { useFieldValue, type FieldInputProps } from './useFieldValue';
 
 const MAX_PILL_COUNT = 4;
 const BOOLEAN_OPTIONS = [
@@ -14,7 +14,7 @@ const BOOLEAN_OPTIONS = [
 ];
 
 /** Pills show that a question is unanswered, which a switch cannot. A second tap clears an optional answer. */
-export function BooleanFieldInput(props: FieldProps) {
+export function BooleanFieldInput(props: FieldInputProps) {
   const { value, captions, setValue } = useFieldValue(props);
   const chooseAnswer = (answer: boolean) =>
     setValue(answer === value && !captions.isRequired ? null : answer);
@@ -30,7 +30,7 @@ export function BooleanFieldInput(props: FieldProps) {
   );
 }
 
-export function ChoiceFieldInput(props: FieldProps) {
+export function ChoiceFieldInput(props: FieldInputProps) {
   const { text, captions, setValue } = useFieldValue(props);
   const { options = [], required, label } = props.field;
   const [isOpen, setIsOpen] = useState(false);

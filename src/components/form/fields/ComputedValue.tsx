@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { evaluateForm, formatFieldValue } from '../../../lib/fields';
 import { AppText } from '../..';
 import { useFormSession, type FormInput } from '../FormSession';
-import { useFieldError, type FieldProps } from './useFieldValue';
+import { useFieldError, type FieldInputProps } from './useFieldValue';
 
-interface ComputedValueProps extends FieldProps {
+interface ComputedValueProps extends FieldInputProps {
   value: unknown;
 }
 
@@ -44,7 +44,7 @@ export function ComputedValue({ field, name, value }: ComputedValueProps) {
 }
 
 /** A computed field outside a table. It re-renders only when its result changes. */
-export function ComputedField({ field, name }: FieldProps) {
+export function ComputedField({ field, name }: FieldInputProps) {
   const { fields } = useFormSession();
   const value = useWatch<FormInput, 'values', FormInput, unknown>({
     name: 'values',

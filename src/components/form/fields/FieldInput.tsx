@@ -9,9 +9,9 @@ import { LocationFieldInput } from './LocationFieldInput';
 import { DateFieldInput, PersonFieldInput } from './PickerFieldInputs';
 import { ScanFieldInput } from './ScanFieldInput';
 import { NumberFieldInput, TextFieldInput } from './TypedFieldInputs';
-import type { FieldProps } from './useFieldValue';
+import type { FieldInputProps } from './useFieldValue';
 
-const INPUTS_BY_TYPE: Partial<Record<FieldType, ComponentType<FieldProps>>> = {
+const INPUTS_BY_TYPE: Partial<Record<FieldType, ComponentType<FieldInputProps>>> = {
   text: TextFieldInput,
   number: NumberFieldInput,
   date: DateFieldInput,
@@ -24,7 +24,7 @@ const INPUTS_BY_TYPE: Partial<Record<FieldType, ComponentType<FieldProps>>> = {
 };
 
 /** The control of a field or a table cell. Tables have their own: TableInput. */
-export const FieldInput = memo(function FieldInput({ field, name }: FieldProps) {
+export const FieldInput = memo(function FieldInput({ field, name }: FieldInputProps) {
   const Input = isComputedField(field) ? ComputedField : INPUTS_BY_TYPE[field.type];
   return Input ? <Input field={field} name={name} /> : null;
 });

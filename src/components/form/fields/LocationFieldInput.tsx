@@ -7,15 +7,15 @@ import { formatTimestamp } from '../../../lib/dates';
 import { isLocationValue } from '../../../lib/fields';
 import { useAppTheme } from '../../../theme';
 import { AppText, IconButton, IconTile, LabeledControl, NoticeBanner } from '../..';
-import { useFieldValue, type FieldProps } from './useFieldValue';
+import { useFieldValue, type FieldInputProps } from './useFieldValue';
 
 const FAILURE_MESSAGES: Record<LocationFailure, string> = {
-  denied: 'Location access is off. Allow it in your device’s settings to record where you are.',
-  approximate: 'This needs your precise location. Turn it on in your device’s settings.',
-  disabled: 'Location is switched off on this device. Switch it on, then try again.',
-  timeout: 'Your location couldn’t be found. Move outdoors or near a window, then try again.',
-  stale: 'The location found is more than 30 seconds old. Try again.',
-  inaccurate: 'The location found isn’t accurate to 100 m. Move outdoors or near a window, then try again.',
+  denied: 'Location access is off. Allow it in the settings.',
+  approximate: 'Precise location is off. Turn it on in the settings.',
+  disabled: 'Location is switched off on this device. Switch it on.',
+  timeout: 'Your location couldn’t be found. Move outdoors.',
+  stale: 'The location found is more than 30 seconds old.',
+  inaccurate: 'The location found isn’t accurate to 100 m. Move outdoors.',
 };
 
 function describeLocation(value: unknown) {
@@ -26,7 +26,7 @@ function describeLocation(value: unknown) {
   };
 }
 
-export function LocationFieldInput(props: FieldProps) {
+export function LocationFieldInput(props: FieldInputProps) {
   const { systemSettings } = useServices();
   const { colors } = useAppTheme();
   const { value, captions, setValue } = useFieldValue(props);

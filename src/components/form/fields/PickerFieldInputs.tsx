@@ -7,9 +7,9 @@ import { PersonPickerSheet } from '../../people/PersonPickerSheet';
 import { DateInput } from '../DateInput';
 import { useFormSession } from '../FormSession';
 import { PickerBox } from '../PickerBox';
-import { useFieldValue, type FieldProps } from './useFieldValue';
+import { useFieldValue, type FieldInputProps } from './useFieldValue';
 
-export function DateFieldInput(props: FieldProps) {
+export function DateFieldInput(props: FieldInputProps) {
   const { text, captions, setValue } = useFieldValue(props);
   return (
     <DateInput
@@ -21,7 +21,7 @@ export function DateFieldInput(props: FieldProps) {
   );
 }
 
-export function PersonFieldInput(props: FieldProps) {
+export function PersonFieldInput(props: FieldInputProps) {
   const { value, captions, setValue } = useFieldValue(props);
   const { people, addPerson } = useFormSession();
   const [isOpen, setIsOpen] = useState(false);

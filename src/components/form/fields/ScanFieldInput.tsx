@@ -5,10 +5,10 @@ import { normalizeCodeText, removeSymbologyIdentifier } from '../../../lib/barco
 import { validateFieldValue } from '../../../lib/fields';
 import { IconButton, LabeledInput } from '../..';
 import { ScannerModal } from '../../capture/ScannerModal';
-import { useFieldValue, type FieldProps } from './useFieldValue';
+import { useFieldValue, type FieldInputProps } from './useFieldValue';
 
 /** Takes a code from the camera, the keyboard or a keyboard-wedge scanner, under the same pattern. */
-export function ScanFieldInput(props: FieldProps) {
+export function ScanFieldInput(props: FieldInputProps) {
   const { text, captions, setValue, validateValue } = useFieldValue(props);
   const [isScanning, setIsScanning] = useState(false);
   const [rejectedCode, setRejectedCode] = useState<string>();

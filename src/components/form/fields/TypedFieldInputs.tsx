@@ -4,9 +4,9 @@ import { Platform, type KeyboardTypeOptions } from 'react-native';
 import type { FormField } from '../../../api/api.types';
 import { formatNumberInput, parseNumberInput } from '../../../lib/fields';
 import { AppText, LabeledInput } from '../..';
-import { useFieldValue, type FieldProps } from './useFieldValue';
+import { useFieldValue, type FieldInputProps } from './useFieldValue';
 
-export function TextFieldInput(props: FieldProps) {
+export function TextFieldInput(props: FieldInputProps) {
   const { text, captions, setValue, validateValue } = useFieldValue(props);
   const { multiline, maxLength = Infinity } = props.field;
 
@@ -33,7 +33,7 @@ function getNumberKeyboardType({ min, decimalPlaces }: FormField): KeyboardTypeO
   return Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 }
 
-export function NumberFieldInput(props: FieldProps) {
+export function NumberFieldInput(props: FieldInputProps) {
   const { value, captions, setValue, validateValue } = useFieldValue(props);
   const { currency } = props.field;
   // The text is kept as typed: "1." and "1.50" would not survive a round trip through the value.
