@@ -67,9 +67,10 @@ func translatePattern(pattern string) (string, error) {
 			return "", fmt.Errorf("`%s` at offset %d is not read alike by Go and JavaScript", token, offset)
 		}
 		translated.WriteString(translateToken(token, isInClass))
-		if token == "[" {
+		switch token {
+		case "[":
 			classStart = offset
-		} else if token == "]" {
+		case "]":
 			classStart = -1
 		}
 		previousToken = token
