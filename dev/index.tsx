@@ -1,3 +1,5 @@
+import './preview/preview.css';
+
 import { registerRootComponent } from 'expo';
 
 import { App } from '../App';

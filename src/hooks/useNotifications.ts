@@ -34,7 +34,7 @@ export function useNotificationFeed(): NotificationFeed {
   return { ...list, markRead };
 }
 
-export function useUnreadNotificationCount(): number {
+export function useUnreadFeedCount(): number {
   const { data } = useCachedResource('notifications/unread', async (client) => {
     return (await listNotifications(client, { limit: 1 })).unreadCount;
   });

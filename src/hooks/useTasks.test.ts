@@ -3,6 +3,7 @@ import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { StubServer } from '../../dev/testing/StubServer';
 import { TestDevice } from '../../dev/testing/TestDevice';
 import { buildTaskDetail, buildTaskPage } from '../../dev/testing/workBuilders';
+import { pagesPrefetched } from '../store/cache/prefetchSlice';
 import { useStartForm } from './useDefinitions';
 import { useTask, useTaskList } from './useTasks';
 
@@ -37,6 +38,15 @@ describe('offline', () => {
     const { data } = await renderOffline(() => useTask('1'));
 
     expect(data?.values).toEqual({ total: 12 });
+  });
+
+  it('keeps an opened task after the prefetch has dropped it', async () => {
+    await renderOffline(() => useTask('1'));
+    act(() => void device.account.store.dispatch(pagesPrefetched({ taskPages: [] })));
+
+    const { data } = await renderOffline(() => useTask('1'));
+
+    expect(data?.id).toBe('1');
   });
 
   it('opens a start form that was never opened', async () => {

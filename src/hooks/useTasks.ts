@@ -1,9 +1,10 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
-import { useAccountSelector } from '../../context/AccountContext';
+import { useAccount, useAccountSelector } from '../../context/AccountContext';
 import type { TaskDetail, TaskPage } from '../api/api.types';
 import { getTask, listTasks } from '../api/tasks/tasks.api';
 import { filterOfflineTasks, type TaskFilter } from '../lib/filterOfflineTasks';
+import type { AccountState } from '../store/account/createAccountStore';
 import { TASK_LIST_KEY_PREFIX } from '../store/cache/cacheSlice';
 import { selectPrefetchedTasks } from '../store/cache/prefetchSlice';
 import { type CachedList, useCachedList } from './useCachedList';
@@ -12,6 +13,8 @@ import { type CachedResource, useCachedResource, usePrefetchedFallback } from '.
 export const getTaskKey = (taskId: string) => `tasks/detail/${taskId}`;
 
 const getListKey = (filter: TaskFilter, query: string) => `${TASK_LIST_KEY_PREFIX}${filter}/${query}`;
+
+const selectInboxUpdatedAt = (state: AccountState) => state.cache.entries[getListKey('all', '')]?.updatedAt;
 
 /** Lists the Inbox. Offline it lists, filters and searches the prefetched tasks. */
 export function useTaskList({
@@ -28,7 +31,7 @@ export function useTaskList({
   });
   const needsPrefetch = list.isOffline || !list.data;
   const tasks = useAccountSelector((state) => (needsPrefetch ? selectPrefetchedTasks(state) : undefined));
-  const inboxUpdatedAt = useAccountSelector((state) => state.cache.entries[getListKey('all', '')]?.updatedAt);
+  const inboxUpdatedAt = useAccountSelector(selectInboxUpdatedAt);
 
   const prefetchedPage = useMemo(
     () =>
@@ -61,5 +64,14 @@ export function useTask(taskId: string): CachedResource<TaskDetail> {
   const prefetchedTask = useAccountSelector((state) =>
     selectPrefetchedTasks(state)?.find(({ id }) => id === taskId),
   );
+
+  // The prefetch drops a task that someone else closes. This copy keeps its draft readable then.
+  const { cache, store } = useAccount();
+  useEffect(() => {
+    const key = getTaskKey(taskId);
+    if (prefetchedTask && !cache.read(key))
+      cache.write(key, prefetchedTask, selectInboxUpdatedAt(store.getState()));
+  }, [cache, prefetchedTask, store, taskId]);
+
   return usePrefetchedFallback(resource, taskId, prefetchedTask);
 }

@@ -58,6 +58,10 @@ export function OutboxScreen({ navigation }: AppScreenProps<'Outbox'>) {
   const unsentItems = items.filter(({ state }) => state !== 'Done');
   const sentItems = items.filter(({ state }) => state === 'Done').reverse();
 
+  function openDraft({ id: draftId, taskId, definitionId }: Draft) {
+    navigation.navigate('Form', taskId ? { taskId } : { definitionId, draftId });
+  }
+
   function requestDiscard(request: DiscardRequest) {
     setDiscardRequest(request);
     setIsConfirmingDiscard(true);
@@ -80,9 +84,7 @@ export function OutboxScreen({ navigation }: AppScreenProps<'Outbox'>) {
     },
     onOpenDraft(item) {
       const draft = item.kind === 'submission' ? drafts.get(item.draftId) : undefined;
-      if (!draft) return;
-      const { id: draftId, taskId, definitionId } = draft;
-      navigation.navigate('Form', taskId ? { taskId } : { definitionId, draftId });
+      if (draft) openDraft(draft);
     },
     onDiscard: (item) =>
       requestDiscard({ ...describeItemDiscard(item), discard: () => outbox.discard(item.id) }),
@@ -110,7 +112,12 @@ export function OutboxScreen({ navigation }: AppScreenProps<'Outbox'>) {
         {unsentItems.map(renderCard)}
         {orphanedDrafts.length > 0 && <SectionHeading title="Drafts without a task" />}
         {orphanedDrafts.map((draft) => (
-          <OrphanedDraftCard key={draft.id} draft={draft} onDiscard={requestDraftDiscard} />
+          <OrphanedDraftCard
+            key={draft.id}
+            draft={draft}
+            onOpen={openDraft}
+            onDiscard={requestDraftDiscard}
+          />
         ))}
         {sentItems.length > 0 && <SectionHeading title="Sent" />}
         {sentItems.slice(0, MAX_SENT_ITEM_COUNT).map(renderCard)}

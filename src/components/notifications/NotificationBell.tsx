@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useUnreadNotificationCount } from '../../hooks/useNotifications';
+import { useUnreadFeedCount } from '../../hooks/useNotifications';
 import { IconButton } from '../IconButton';
 
 export function NotificationBell() {
   const navigation = useNavigation();
-  const unreadCount = useUnreadNotificationCount();
+  const unreadCount = useUnreadFeedCount();
   return (
     <IconButton
       icon="notifications-outline"

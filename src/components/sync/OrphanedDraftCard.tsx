@@ -2,16 +2,17 @@ import { View } from 'react-native';
 
 import { formatTimestamp } from '../../lib/dates';
 import type { Draft } from '../../store/work/work.types';
-import { AppButton } from '../AppButton';
 import { AppText } from '../AppText';
 import { SurfaceCard } from '../SurfaceCard';
+import { CardActions } from './CardActions';
 
 interface OrphanedDraftCardProps {
   draft: Draft;
+  onOpen(draft: Draft): void;
   onDiscard(draft: Draft): void;
 }
 
-export function OrphanedDraftCard({ draft, onDiscard }: OrphanedDraftCardProps) {
+export function OrphanedDraftCard({ draft, onOpen, onDiscard }: OrphanedDraftCardProps) {
   return (
     <SurfaceCard className="gap-3">
       <View>
@@ -25,11 +26,12 @@ export function OrphanedDraftCard({ draft, onDiscard }: OrphanedDraftCardProps) 
       <AppText variant="secondary" color="textMuted">
         This task is no longer in your Inbox. The draft is kept in case it comes back to you.
       </AppText>
-      <AppButton
-        label="Discard"
-        accessibilityLabel={`Discard, ${draft.title}`}
-        variant="secondary"
-        onPress={() => onDiscard(draft)}
+      <CardActions
+        subject={draft.title}
+        actions={[
+          { label: 'Discard', variant: 'secondary', onPress: () => onDiscard(draft) },
+          { label: 'Open draft', variant: 'tinted', onPress: () => onOpen(draft) },
+        ]}
       />
     </SurfaceCard>
   );

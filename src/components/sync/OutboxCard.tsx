@@ -6,12 +6,12 @@ import { useHasNetwork } from '../../hooks/useIsOffline';
 import { formatTimeFromNow, formatTimestamp } from '../../lib/dates';
 import type { OutboxItem } from '../../store/work/work.types';
 import { listSubmittedAttachments } from '../../store/work/workSelectors';
-import { AppButton } from '../AppButton';
 import { AppText } from '../AppText';
 import { NoticeBanner } from '../NoticeBanner';
 import { StepProgress } from '../StepProgress';
 import { SurfaceCard } from '../SurfaceCard';
 import { StatusBadge } from '../ToneBadge';
+import { type CardAction, CardActions } from './CardActions';
 
 export interface OutboxActions {
   onRetry(item: OutboxItem): void;
@@ -80,20 +80,26 @@ function describeSuccess(item: OutboxItem): string {
   return item.kind === 'submission' && item.receipt ? `${sent} · ${item.receipt.signature}` : sent;
 }
 
-function listActions({ item, onRetry, onConfirmAgain, onOpenDraft, onDiscard }: OutboxCardProps) {
-  const discard = { label: 'Discard', variant: 'secondary', run: onDiscard } as const;
-  if (item.state === 'Queued' && item.nextAttemptAt !== undefined) {
-    return [discard, { label: 'Send now', variant: 'tinted', run: onRetry } as const];
-  }
-  if (item.state === 'Queued') return [discard];
-  if (item.state !== 'Failed') return [];
+function listActions({
+  item,
+  onRetry,
+  onConfirmAgain,
+  onOpenDraft,
+  onDiscard,
+}: OutboxCardProps): CardAction[] {
+  const discard: CardAction = { label: 'Discard', variant: 'secondary', onPress: () => onDiscard(item) };
+  const pairWithDiscard = (label: string, onPress: (item: OutboxItem) => void): CardAction[] => [
+    discard,
+    { label, variant: 'tinted', onPress: () => onPress(item) },
+  ];
 
-  const openDraft = { label: 'Open draft', variant: 'tinted', run: onOpenDraft } as const;
-  if (item.failure?.code === 'reauth_required') {
-    return [discard, { label: 'Confirm again', variant: 'tinted', run: onConfirmAgain } as const];
-  }
-  if (item.kind === 'submission' && item.failure?.isRefusal) return [discard, openDraft];
-  return [discard, { label: 'Retry', variant: 'tinted', run: onRetry } as const];
+  if (item.state === 'Sending' || item.state === 'Done') return [];
+  if (item.state === 'Queued')
+    return item.nextAttemptAt === undefined ? [discard] : pairWithDiscard('Send now', onRetry);
+  if (item.failure?.code === 'reauth_required') return pairWithDiscard('Confirm again', onConfirmAgain);
+  if (item.kind === 'submission' && item.failure?.isRefusal)
+    return pairWithDiscard('Open draft', onOpenDraft);
+  return pairWithDiscard('Retry', onRetry);
 }
 
 export function OutboxCard(props: OutboxCardProps) {
@@ -116,20 +122,7 @@ export function OutboxCard(props: OutboxCardProps) {
       {item.state === 'Sending' && <SendingStatus item={item} />}
       {item.state === 'Failed' && <NoticeBanner tone="danger" message={describeFailure(item)} />}
       {item.state === 'Done' && <StatusText>{describeSuccess(item)}</StatusText>}
-      {actions.length > 0 && (
-        <View className="flex-row flex-wrap gap-card-gap">
-          {actions.map(({ label, variant, run }) => (
-            <AppButton
-              key={label}
-              label={label}
-              accessibilityLabel={`${label}, ${item.title}`}
-              variant={variant}
-              onPress={() => run(item)}
-              className="grow basis-28"
-            />
-          ))}
-        </View>
-      )}
+      {actions.length > 0 && <CardActions subject={item.title} actions={actions} />}
     </SurfaceCard>
   );
 }

@@ -7,7 +7,7 @@ import { entryStored } from './cacheSlice';
 export interface ResponseCache {
   read<Data>(key: string): Data | undefined;
   /** Stores `data`, keeping the identity of the parts that have not changed. */
-  write<Data>(key: string, data: Data): void;
+  write<Data>(key: string, data: Data, updatedAt?: number): void;
   /** Runs `request` and stores its result, unless a later load of `key` has stored one already. */
   load<Data>(key: string, request: () => Promise<Data>): Promise<void>;
   /** Makes the mounted readers of the keys that start with `keyPrefix` load again. */
@@ -41,9 +41,9 @@ export function createResponseCache(store: AccountStore): ResponseCache {
     return store.getState().cache.entries[key]?.data as Data | undefined;
   }
 
-  function write<Data>(key: string, nextData: Data): void {
+  function write<Data>(key: string, nextData: Data, updatedAt = Date.now()): void {
     const data = shareUnchangedParts(read(key), nextData);
-    const entry = { data, updatedAt: Date.now(), jsonLength: JSON.stringify(data).length };
+    const entry = { data, updatedAt, jsonLength: JSON.stringify(data).length };
     store.dispatch(entryStored({ key, entry }));
   }
 
