@@ -3,6 +3,7 @@ package httpapi_test
 import (
 	"net/http"
 	"runtime"
+	"strings"
 	"testing"
 	"time"
 
@@ -142,4 +143,21 @@ func TestIdleSocketTakesAtMost50KB(t *testing.T) {
 	}
 
 	assert.Less(t, (measureMemoryBytes()-initialBytes)/socketCount, 50_000)
+}
+
+func TestSocketThatIsNeverReadDelaysNobody(t *testing.T) {
+	server := apitest.NewServer(t)
+	mira, ben := server.AddUser(apitest.User{Name: "Mira"}), server.AddUser(apitest.User{Name: "Ben"})
+	mira.OpenSocket()
+	activeSocket := ben.OpenSocket()
+	// The messages exceed the TCP buffers and the hub's queue together.
+	largeChange := notification.Change{InstanceID: strings.Repeat("x", 1<<20), UserIDs: []string{mira.UserID}}
+	for range 1000 {
+		server.Hub.Publish(largeChange)
+	}
+
+	publishNotification(server, ben.UserID)
+
+	activeSocket.ReadEvent(api.LiveEventTypeNotification)
+	assert.Equal(t, 1, server.Hub.CountSubscribers())
 }
