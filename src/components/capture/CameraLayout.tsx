@@ -82,7 +82,7 @@ export function CameraAccessMessage({ access, purpose }: CameraAccessMessageProp
   const { systemSettings } = useServices();
   if (access === 'pending' || access === 'granted') return null;
   return (
-    <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+    <ScrollView contentContainerStyle={{ flexGrow: 1, paddingHorizontal: 8 }}>
       {access === 'denied' ? (
         <PermissionState
           icon="camera-outline"
