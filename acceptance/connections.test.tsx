@@ -11,21 +11,15 @@ import {
   startServer,
 } from './support/app';
 import {
+  draftComment,
   launchWithApprovals,
   openConnections,
-  openTask,
   signInToNorthfield,
   switchConnection,
 } from './support/identity';
 
 const readStoredText = ({ storage }: FakeServices) =>
   [...storage.rows.keys()].map((key) => storage.rows.get(key)).join('\n');
-
-async function draftComment(title: string, comment: string) {
-  await openTask(title);
-  await fillInput('Comment', comment);
-  await pressButton('Back');
-}
 
 async function chooseConnectionAction(name: string, action: 'Edit' | 'Delete') {
   await pressButton(`Options for ${name}`);

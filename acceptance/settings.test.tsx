@@ -158,6 +158,26 @@ describe('out of office', () => {
     expect(await jonas.listTasks()).toMatchObject([{ title: 'Dock scanners' }]);
   });
 
+  test('can be turned off', async () => {
+    const { server } = await launchWithApprovals([]);
+    const { client } = await ApiUser.signIn(server.getUrl(), MIRA);
+    const [jonas] = (await client.get('/people', { params: { query: 'Jonas' } })).data.items;
+    const tomorrow = moment().add(1, 'day').format('YYYY-MM-DD');
+    await client.put('/me/absence', {
+      substituteId: jonas.id,
+      startsOn: tomorrow,
+      endsOn: tomorrow,
+      timeZone: 'UTC',
+    });
+    await openOutOfOffice();
+
+    await pressButton('Turn off');
+    await pressButton('Yes, turn off');
+
+    expect(await screen.findByText('No substitute set')).toBeOnTheScreen();
+    expect((await client.get('/me/absence')).data).toEqual({});
+  });
+
   test('asks for what is missing at the fields', async () => {
     await launchWithApprovals([]);
     await openOutOfOffice();

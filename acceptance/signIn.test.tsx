@@ -1,23 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { ApiUser } from '../dev/testing/ApiUser';
+import { addConnection, closeApp, launchApp, openTab, pressButton, signIn, startServer } from './support/app';
 import {
-  addConnection,
-  closeApp,
-  fillInput,
-  launchApp,
-  openTab,
-  pressButton,
-  signIn,
-  startServer,
-} from './support/app';
-import { launchWithApprovals, MIRA, openTask, stayInBackground, TOMAS } from './support/identity';
-
-async function draftComment() {
-  await openTask('Dock scanners');
-  await fillInput('Comment', 'Within budget');
-  await pressButton('Back');
-}
+  draftComment,
+  launchWithApprovals,
+  MIRA,
+  openTask,
+  stayInBackground,
+  TOMAS,
+} from './support/identity';
 
 async function askToSignOut() {
   await openTab('Settings');
@@ -69,7 +61,7 @@ test('the session survives a restart', async () => {
 
 test('signing out warns of unsent work and clears the tokens and the biometric key', async () => {
   const { device } = await launchWithApprovals(['Dock scanners'], 'Turn on');
-  await draftComment();
+  await draftComment('Dock scanners', 'Within budget');
   await askToSignOut();
 
   expect(await screen.findByText(/^1 item hasn’t been sent/)).toBeOnTheScreen();
@@ -83,7 +75,7 @@ test('signing out warns of unsent work and clears the tokens and the biometric k
 
 test('on a shared phone the first user gets their draft back after another has used it', async () => {
   const { device } = await launchWithApprovals(['Dock scanners']);
-  await draftComment();
+  await draftComment('Dock scanners', 'Within budget');
   await askToSignOut();
   await pressButton('Yes, sign out');
 
@@ -100,7 +92,7 @@ test('on a shared phone the first user gets their draft back after another has u
 
 test('a session that another device ends leads to Sign-in and keeps the draft', async () => {
   const { server, device } = await launchWithApprovals(['Dock scanners']);
-  await draftComment();
+  await draftComment('Dock scanners', 'Within budget');
   const { client } = await ApiUser.signIn(server.getUrl(), MIRA);
   const { items } = (await client.get('/me/sessions')).data;
   await client.delete(`/me/sessions/${items.find(({ isCurrent }: { isCurrent: boolean }) => !isCurrent).id}`);

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
 import { ApiUser } from '../../dev/testing/ApiUser';
-import { addConnection, launchSignedIn, openTab, pressButton, signIn, startServer } from './app';
+import { addConnection, fillInput, launchSignedIn, openTab, pressButton, signIn, startServer } from './app';
 
 export const MIRA = 'mira@harbor.example';
 export const TOMAS = 'tomas@harbor.example';
@@ -21,6 +21,12 @@ export async function launchWithApprovals(subjects: string[], offerAnswer?: Offe
 export async function openTask(title: string): Promise<void> {
   await pressButton(new RegExp(`^${title}`));
   await screen.findByRole('button', { name: 'Approve' });
+}
+
+export async function draftComment(title: string, comment: string): Promise<void> {
+  await openTask(title);
+  await fillInput('Comment', comment);
+  await pressButton('Back');
 }
 
 export async function waitUntilTaskLeavesInbox(title: string): Promise<void> {

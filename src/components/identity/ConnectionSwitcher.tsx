@@ -76,13 +76,13 @@ export function ConnectionSwitcher() {
           {connections.map((connection) => {
             const { id, name, serverUrl, isSignedIn, userDisplayName } = connection;
             const isActive = id === activeConnection.id;
-            const subtitle = `${isSignedIn ? userDisplayName : 'Signed out'} · ${formatServerAddress(serverUrl)}`;
+            const details = [formatServerAddress(serverUrl), isSignedIn ? userDisplayName : 'Signed out'];
             return (
               <ListRow
                 key={id}
                 title={name}
-                subtitle={subtitle}
-                accessibilityLabel={`${name}, ${subtitle}${isActive ? ', current' : ''}`}
+                subtitle={details.join('\n')}
+                accessibilityLabel={`${name}, ${details.join(', ')}${isActive ? ', current' : ''}`}
                 leading={<ConnectionAvatar connection={connection} />}
                 trailing={isActive && <AppIcon name="checkmark-circle" size={24} color="primaryText" />}
                 onPress={() => selectConnectionId(id)}

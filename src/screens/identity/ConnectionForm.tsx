@@ -81,7 +81,7 @@ export function ConnectionForm({ connection, suggestedAddress, onSubmit }: Conne
       <ScreenScrollView>
         {address === scannedAddress && 'serverUrl' in normalizedAddress && (
           <NoticeBanner
-            icon="shield-checkmark-outline"
+            icon="link-outline"
             message={`This connects you to ${formatServerAddress(normalizedAddress.serverUrl)}. Continue only if that is your organization’s portal.`}
           />
         )}
