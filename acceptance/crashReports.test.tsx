@@ -11,7 +11,7 @@ afterEach(async () => {
 });
 
 test('the crash report of a failed submission holds no token, address or form value', async () => {
-  const { server, device } = await launchWithApprovals(['Dock scanners']);
+  const { server, device } = await launchWithApprovals(['Dock scanners'], 'Only to confirm approvals');
   await closeApp(device);
   const send = jest.fn(async (_envelope: unknown) => ({}));
   const transport = () => ({ send, flush: async () => true });
@@ -22,16 +22,17 @@ test('the crash report of a failed submission holds no token, address or form va
   });
   launchApp({ ...device, crashReports: { ...device.crashReports, ...sentry } });
   await openTask('Dock scanners');
-  await fillInput('Comment', 'Too expensive');
+  await fillInput('Comment', 'Within budget');
   await server.setFaults({ dropResponse: true });
 
-  await pressButton('Reject');
+  await pressButton('Approve');
+  await pressButton('Use fingerprint');
   await waitFor(() => expect(send).toHaveBeenCalled());
 
   const sentText = JSON.stringify(send.mock.calls);
   expect(sentText).toMatch(/"tags":\{"connectionId":"[\w-]{36}"\}/);
   // Every JWT starts with "eyJ".
-  expect(sentText).not.toMatch(/eyJ|Bearer|127\.0\.0\.1|harbor|Too expensive|Dock scanners/i);
+  expect(sentText).not.toMatch(/eyJ|Bearer|127\.0\.0\.1|harbor|Within budget|Dock scanners/i);
 });
 
 test('a restart after a rendering error keeps the draft', async () => {
