@@ -20,6 +20,7 @@ export default defineConfig({
   webServer: {
     command: `npx expo serve dev --port ${previewPort}`,
     url: previewUrl,
+    timeout: 180_000,
     reuseExistingServer: process.env.PREVIEW_URL !== undefined,
     env: { EXPO_OFFLINE: '1' },
   },
