@@ -17,7 +17,6 @@ import {
   ScreenScrollView,
   SkeletonRows,
   StackHeader,
-  ToneBadge,
 } from '../../components';
 import { ActionErrorBanner } from '../../components/identity/ActionErrorBanner';
 import { SESSIONS_CACHE_KEY, useDeviceSessions } from '../../hooks/identity/useAccountSettings';
@@ -47,17 +46,11 @@ function DeviceRow({ session }: { session: DeviceSession }) {
     <>
       <ListRow
         title={deviceName}
-        subtitle={
-          session.isCurrent
-            ? `Signed in ${formatTimestamp(session.createdAt)}`
-            : `Last used ${formatTimestamp(session.lastUsedAt)}`
-        }
+        subtitle={session.isCurrent ? 'This device' : `Last used ${formatTimestamp(session.lastUsedAt)}`}
         icon="phone-portrait-outline"
         tone={session.isCurrent ? 'success' : 'primary'}
         trailing={
-          session.isCurrent ? (
-            <ToneBadge label="This device" tone="success" />
-          ) : (
+          !session.isCurrent && (
             <AppButton
               label="Sign out"
               accessibilityLabel={`Sign out ${deviceName}`}
