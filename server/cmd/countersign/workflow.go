@@ -3,7 +3,6 @@ package main
 import (
 	"io"
 	"os"
-	"slices"
 	"strconv"
 
 	"github.com/spf13/cobra"
@@ -76,26 +75,35 @@ func applyWorkflows(command *cobra.Command, application *app.App, paths []string
 		}
 		printLine(command, "%s: version %d %s.", result.ID, result.Number, outcome)
 	}
-	return warnOfEmptyGroups(command, application, results)
+	return warnOfUnknownNames(command, application, results)
 }
 
-// warnOfEmptyGroups catches a misspelled group name, which validation cannot tell from a new group.
-func warnOfEmptyGroups(command *cobra.Command, application *app.App, results []engine.ApplyResult) error {
-	populatedGroups, err := application.Users.ListPopulatedGroups(command.Context())
+// warnOfUnknownNames catches a misspelled group or email, which validation cannot tell from one
+// that is added later.
+func warnOfUnknownNames(command *cobra.Command, application *app.App, results []engine.ApplyResult) error {
+	accounts, err := application.Users.List(command.Context())
 	if err != nil {
 		return err
 	}
+	isEnabledEmail, isPopulatedGroup := map[string]bool{}, map[string]bool{}
+	for _, account := range accounts {
+		if account.Disabled {
+			continue
+		}
+		isEnabledEmail[account.Email] = true
+		for _, group := range account.Groups {
+			isPopulatedGroup[group] = true
+		}
+	}
 	for _, result := range results {
-		groups := append([]string{result.OwnerGroup}, result.StartGroups...)
-		for _, step := range result.Steps {
-			if step.Assignee != nil && step.Assignee.Group != "" {
-				groups = append(groups, step.Assignee.Group)
+		for _, group := range result.ListGroupNames() {
+			if !isPopulatedGroup[group] {
+				command.PrintErrf("Warning: %s uses the group %q, which has no enabled member.\n", result.ID, group)
 			}
 		}
-		slices.Sort(groups)
-		for _, group := range slices.Compact(groups) {
-			if !slices.Contains(populatedGroups, group) {
-				command.PrintErrf("Warning: %s uses the group %q, which has no enabled member.\n", result.ID, group)
+		for _, email := range result.ListAssigneeEmails() {
+			if !isEnabledEmail[email] {
+				command.PrintErrf("Warning: %s assigns tasks to %q, who is not an enabled user.\n", result.ID, email)
 			}
 		}
 	}

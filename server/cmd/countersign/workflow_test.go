@@ -48,6 +48,25 @@ func TestWorkflowApplyWarnsOfAGroupWithoutMembers(t *testing.T) {
 	assert.Equal(t, 1, strings.Count(output, "Warning"))
 }
 
+func TestWorkflowApplyWarnsOfAMisspelledName(t *testing.T) {
+	source, err := os.ReadFile(purchaseRequestPath)
+	require.NoError(t, err)
+
+	for name, testCase := range map[string]struct{ original, replacement string }{
+		"nobody@example.com": {"{ role: manager }", "{ user: nobody@example.com }"},
+		"directors":          {"dueIn: 48h", "dueIn: 48h\n    escalationAssignee: { group: directors }"},
+		"auditors":           {"type: date", "type: date, viewGroups: [auditors]"},
+		"controllers":        {"groups: [finance, purchasing]", "groups: [controllers]"},
+	} {
+		t.Run(name, func(t *testing.T) {
+			useEmptyDatabase(t)
+			path := writeTemporaryFile(t, "changed.yaml", strings.Replace(string(source), testCase.original, testCase.replacement, 1))
+
+			assert.Regexp(t, `Warning: .*"`+name+`"`, requireCommand(t, "workflow", "apply", path))
+		})
+	}
+}
+
 func TestWorkflowRetireShowsInTheList(t *testing.T) {
 	useEmptyDatabase(t)
 	requireCommand(t, "workflow", "apply", purchaseRequestPath)

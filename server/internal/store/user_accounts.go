@@ -54,13 +54,6 @@ func (q *Queries) ListAllUserGroups() ([]UserGroup, error) {
 	return memberships, err
 }
 
-// ListPopulatedGroups returns the names of the groups that have an enabled member.
-func (q *Queries) ListPopulatedGroups() ([]string, error) {
-	var groups []string
-	err := q.db.Raw("SELECT DISTINCT group_name FROM user_groups JOIN users ON users.id = user_id WHERE NOT disabled").Scan(&groups).Error
-	return groups, err
-}
-
 // SearchEnabledUsers returns up to limit users whose name or email contains text, ordered by
 // name, that follow the user afterID if it is set.
 func (q *Queries) SearchEnabledUsers(text, afterID string, limit int) ([]User, error) {

@@ -139,11 +139,6 @@ func (s *Service) List(ctx context.Context) ([]Account, error) {
 	return loadAccounts(s.Store.ReadCancelable(ctx))
 }
 
-// ListPopulatedGroups returns the names of the groups that have an enabled member.
-func (s *Service) ListPopulatedGroups(ctx context.Context) ([]string, error) {
-	return s.Store.Read(ctx).ListPopulatedGroups()
-}
-
 // Search returns up to limit enabled users whose name or email contains text, ordered by name,
 // that follow the user afterID if it is set.
 func (s *Service) Search(ctx context.Context, text, afterID string, limit int) ([]store.User, error) {
