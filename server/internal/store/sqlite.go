@@ -6,6 +6,7 @@ import (
 	"database/sql/driver"
 	"errors"
 	"fmt"
+	"io/fs"
 	"net/url"
 	"os"
 	"path/filepath"
@@ -38,6 +39,9 @@ func openSQLite(ctx context.Context, dataDir string) (*Store, error) {
 	if err != nil {
 		return nil, fmt.Errorf("resolve data directory: %w", err)
 	}
+	if err := createPrivateFile(path); err != nil {
+		return nil, fmt.Errorf("create database file: %w", err)
+	}
 
 	writePool := newSQLitePool(path, sqliteWriteSettings, 1)
 	if err := migrateSQLite(ctx, writePool, path+".lock"); err != nil {
@@ -52,6 +56,20 @@ func openSQLite(ctx context.Context, dataDir string) (*Store, error) {
 		return nil, errors.Join(writeErr, readErr, writePool.Close(), readPool.Close())
 	}
 	return &Store{readDB: readDB, writer: startBatchWriter(writeDB), counter: counter}, nil
+}
+
+// createPrivateFile creates path with mode 0600 unless it exists. SQLite would use 0644, and
+// gives its WAL files the mode of the database file. An existing file is not opened, because
+// closing a descriptor releases the process's POSIX locks on it.
+func createPrivateFile(path string) error {
+	file, err := os.OpenFile(path, os.O_WRONLY|os.O_CREATE|os.O_EXCL, 0o600)
+	if errors.Is(err, fs.ErrExist) {
+		return nil
+	}
+	if err != nil {
+		return err
+	}
+	return file.Close()
 }
 
 // migrateSQLite holds a file lock, because two processes that create or

@@ -1,6 +1,7 @@
 package store
 
 import (
+	"os"
 	"path/filepath"
 	"testing"
 
@@ -40,6 +41,18 @@ func TestSQLiteOpensADataDirWithURLCharacters(t *testing.T) {
 	openTestSQLite(t, dataDir)
 
 	assert.FileExists(t, filepath.Join(dataDir, SQLiteFileName))
+}
+
+func TestSQLiteFilesAreReadableByTheOwnerOnly(t *testing.T) {
+	dataDir := t.TempDir()
+
+	openTestSQLite(t, dataDir)
+
+	for _, fileName := range []string{SQLiteFileName, SQLiteFileName + "-wal"} {
+		info, err := os.Stat(filepath.Join(dataDir, fileName))
+		require.NoError(t, err)
+		assert.Equal(t, os.FileMode(0o600), info.Mode().Perm(), fileName)
+	}
 }
 
 func TestOpenRefusesANewerSchema(t *testing.T) {
