@@ -210,7 +210,7 @@ func (tx *transaction) newValidationError(fieldErrors map[string]string) *proble
 	}
 	for _, field := range tx.version.Fields {
 		if message, hasError := fieldErrors[field.Key]; hasError {
-			detail = field.Label + ": " + message
+			detail = fmt.Sprintf("Check “%s”. %s.", field.Label, message)
 			break
 		}
 	}

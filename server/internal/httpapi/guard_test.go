@@ -98,6 +98,7 @@ func TestInvalidJSONBodyIsRefusedWithItsCause(t *testing.T) {
 		"deep nesting":  {strings.Repeat("[", 100_000), "not valid JSON"},
 		"null":          {`null`, "body"},
 		"missing key":   {`{}`, "submissionIds"},
+		"required null": {`{"submissionIds":null}`, "submissionIds"},
 		"unknown key":   {`{"submissionIds":["a"],"admin":true}`, "admin"},
 		"wrong type":    {`{"submissionIds":[1]}`, "submissionIds.0"},
 		"huge exponent": {`{"submissionIds":[1e999999999]}`, "submissionIds.0"},

@@ -2,6 +2,7 @@ package httpapi_test
 
 import (
 	"fmt"
+	"maps"
 	"net/http"
 	"strings"
 	"testing"
@@ -31,6 +32,27 @@ func TestPurchaseOverTheThresholdTakesAllFourSteps(t *testing.T) {
 		"Finance check: Approve by Zoe Park",
 		"Place order: Mark as ordered by Ben Adler",
 	}, steps)
+}
+
+func TestNullForAnOptionalPropertyCountsAsAbsent(t *testing.T) {
+	o := newOrganization(t)
+	submission := object{
+		"id": "first", "definitionId": "purchase-request", "pathId": "submit",
+		"values": object{"subject": "Gloves", "costCentre": "IT", "total": 20},
+	}
+	expected := o.submit(o.tomas, submission)
+	maps.Copy(submission, object{"taskId": nil, "attachmentIds": nil, "comment": nil, "reauthToken": nil})
+
+	assert.Equal(t, expected, o.submit(o.tomas, submission))
+}
+
+func TestValidationDetailNamesTheFirstInvalidField(t *testing.T) {
+	o := newOrganization(t)
+
+	response := o.tomas.Post("/submissions", object{"id": "first", "definitionId": "purchase-request", "pathId": "submit", "values": object{}})
+
+	document := apitest.RequireProblem(t, response, http.StatusUnprocessableEntity, "validation_failed")
+	assert.Equal(t, "Check “What do you need?”. This field is required.", document.Detail)
 }
 
 func TestPurchaseUnderTheThresholdSkipsFinance(t *testing.T) {

@@ -105,6 +105,10 @@ func validateJSONBody(c *gin.Context, schema *openapi3.Schema) error {
 	if decoder.Decode(&value) != nil || len(bytes.TrimSpace(body[decoder.InputOffset():])) > 0 {
 		return errInvalidJSON
 	}
+	// A null for an optional property, as in "taskId": null, means the same as an absent one.
+	if properties, isObject := value.(map[string]any); isObject {
+		maps.DeleteFunc(properties, func(key string, property any) bool { return property == nil && schema.Properties[key] != nil })
+	}
 	err = schema.VisitJSON(value)
 	if schemaErr, ok := errors.AsType[*openapi3.SchemaError](err); ok {
 		location := strings.Join(append([]string{"body"}, schemaErr.JSONPointer()...), ".")
