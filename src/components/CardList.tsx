@@ -1,11 +1,12 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { tokens, useAppTheme } from '../theme';
 import { NoticeBanner } from './NoticeBanner';
+import { RecyclingList } from './RecyclingList';
 import { READABLE_CONTENT_CLASS } from './ScreenFrame';
 import { ThemedRefreshControl } from './ThemedRefreshControl';
 
@@ -69,7 +70,7 @@ export function CardList<Row extends { id: string }>({
   );
 
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       data={rows}
       renderItem={renderItem}

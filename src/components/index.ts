@@ -12,6 +12,7 @@ export * from './ListDetailLayout';
 export * from './ListRow';
 export * from './NoticeBanner';
 export * from './PillGroup';
+export * from './RecyclingList';
 export * from './ScreenFrame';
 export * from './SearchField';
 export * from './SectionHeading';

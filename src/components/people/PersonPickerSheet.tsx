@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -15,6 +14,7 @@ import {
   ModalSheet,
   NoResultsState,
   NoticeBanner,
+  RecyclingList,
   SearchField,
   SkeletonRows,
 } from '..';
@@ -65,7 +65,7 @@ function PersonSearch({ onPick, excludedIds = [] }: Pick<PersonPickerSheetProps,
         <NoticeBanner tone="warning" message="You’re offline, so some people are missing from this list." />
       )}
       <View className="-mx-card-padding flex-1">
-        <FlashList
+        <RecyclingList
           data={matches.filter(({ id }) => !excludedIds.includes(id))}
           keyExtractor={({ id }) => id}
           keyboardShouldPersistTaps="handled"

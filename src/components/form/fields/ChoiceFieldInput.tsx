@@ -1,9 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { matchesSearch } from '../../../lib/foldSearchText';
-import { AppIcon, AppText, LabeledControl, ModalSheet, NoResultsState, PillGroup, SearchField } from '../..';
+import {
+  AppIcon,
+  AppText,
+  LabeledControl,
+  ModalSheet,
+  NoResultsState,
+  PillGroup,
+  RecyclingList,
+  SearchField,
+} from '../..';
 import { PickerBox } from '../PickerBox';
 import { useFieldValue, type FieldInputProps } from './useFieldValue';
 
@@ -84,7 +92,7 @@ function OptionSearch({ label, options, selectedOption, onChoose }: OptionSearch
     <>
       <SearchField label="Search options" value={query} onChangeText={setQuery} />
       <View role="radiogroup" aria-label={label} className="flex-1">
-        <FlashList
+        <RecyclingList
           data={options.filter((option) => matchesSearch(query, [option]))}
           keyExtractor={(option) => option}
           keyboardShouldPersistTaps="handled"
