@@ -1,8 +1,11 @@
 import { useAccount, useAccountSelector } from '../../context/AccountContext';
 import type { Form, WorkflowDefinition } from '../api/api.types';
 import { getStartForm } from '../api/definitions/definitions.api';
+import { DEFINITIONS_SYNC_KEY } from '../store/cache/createPrefetcher';
 import { selectPrefetchedDefinitions } from '../store/cache/prefetchSlice';
 import { type CachedResource, useCachedResource, usePrefetchedFallback } from './useCachedResource';
+import { useIsOffline } from './useIsOffline';
+import { useRevalidation } from './useRevalidation';
 
 export interface DefinitionList extends CachedResource<WorkflowDefinition[]> {
   items: WorkflowDefinition[];
@@ -14,10 +17,13 @@ const NO_DEFINITIONS: WorkflowDefinition[] = [];
 export function useDefinitions(): DefinitionList {
   const { prefetcher } = useAccount();
   const definitions = useAccountSelector(selectPrefetchedDefinitions);
-  // The prefetch holds the data; the cache entry records when it was last confirmed.
-  const sync = useCachedResource('definitions/list', () => prefetcher.syncDefinitions().then(() => true));
+  const updatedAt = useAccountSelector((state) => state.cache.entries[DEFINITIONS_SYNC_KEY]?.updatedAt);
+  const sync = useRevalidation(DEFINITIONS_SYNC_KEY, prefetcher.syncDefinitions);
+  const isOffline = useIsOffline();
   return {
     ...sync,
+    updatedAt,
+    isOffline,
     data: definitions,
     items: definitions ?? NO_DEFINITIONS,
     isLoading: !definitions && !sync.error,

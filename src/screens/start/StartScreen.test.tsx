@@ -19,11 +19,15 @@ let device: TestDevice;
 const pressButton = async (name: string | RegExp) =>
   fireEvent.press(await screen.findByRole('button', { name }));
 
-async function openStart(items = DEFINITIONS) {
+async function signIn(items = DEFINITIONS) {
   const server = new StubServer();
   server.setHandler('GET /definitions', () => ({ body: { items, nextCursor: null } }));
   device = await TestDevice.start();
   await device.signIn(server);
+}
+
+async function openStart(items = DEFINITIONS) {
+  await signIn(items);
   renderTabScreen(device, 'Start');
   await screen.findByRole('heading', { name: 'Start' });
 }
@@ -65,6 +69,15 @@ it('explains that the user may start nothing', async () => {
   await openStart([]);
 
   expect(await screen.findByText('No workflows to start')).toBeOnTheScreen();
+});
+
+it('shows the time of the last sync when it is first opened offline', async () => {
+  await signIn();
+  device.services.network.setConnected(false);
+
+  renderTabScreen(device, 'Start');
+
+  expect(await screen.findByText(/^Offline, last updated \d/)).toBeOnTheScreen();
 });
 
 it('reopens a draft', async () => {

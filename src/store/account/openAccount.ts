@@ -82,7 +82,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
   });
   const client = createApiClient({ ...clientOptions, tokens: session });
   const cache = createResponseCache(store);
-  const prefetcher = createPrefetcher(store, client);
+  const prefetcher = createPrefetcher(store, client, cache);
 
   const sync = createAccountSync({
     ...options,

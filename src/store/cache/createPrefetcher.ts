@@ -6,10 +6,14 @@ import type { Page, Versioned } from '../../api/requests';
 import { revalidateTaskDetails } from '../../api/tasks/tasks.api';
 import { coalesceCalls } from '../../lib/coalesceCalls';
 import type { AccountStore } from '../account/createAccountStore';
+import type { ResponseCache } from './createResponseCache';
 import { pagesPrefetched } from './prefetchSlice';
 
 export const MAX_PREFETCHED_TASK_COUNT = 500;
 const MAX_PAGE_SIZE = 200;
+
+/** The cache entry whose `updatedAt` is the time of the last successful `syncDefinitions`. */
+export const DEFINITIONS_SYNC_KEY = 'definitions/list';
 
 export interface Prefetcher {
   /** Stores the most urgent tasks with their forms. */
@@ -40,7 +44,7 @@ async function revalidatePages<Body extends Page<unknown>>(
   return pages;
 }
 
-export function createPrefetcher(store: AccountStore, client: ApiClient): Prefetcher {
+export function createPrefetcher(store: AccountStore, client: ApiClient, cache: ResponseCache): Prefetcher {
   return {
     syncTasks: coalesceCalls(async () => {
       const previousPages = store.getState().prefetch.taskPages;
@@ -59,6 +63,7 @@ export function createPrefetcher(store: AccountStore, client: ApiClient): Prefet
         Infinity,
       );
       if (!shallowEqual(definitionPages, previousPages)) store.dispatch(pagesPrefetched({ definitionPages }));
+      cache.write(DEFINITIONS_SYNC_KEY, true);
     }),
   };
 }
