@@ -12,9 +12,11 @@ import { createFakeLifecycle } from './createFakeLifecycle';
 import { createFakeLinks } from './createFakeLinks';
 import { createFakeLocation } from './createFakeLocation';
 import { createFakeNetwork } from './createFakeNetwork';
+import { createFakePdf } from './createFakePdf';
 import { createFakeDocumentPicker, createFakePhotos } from './createFakePickers';
 import { createFakeScreenPrivacy } from './createFakeScreenPrivacy';
 import { createFakePush } from './createFakePush';
+import { createFakeSharing } from './createFakeSharing';
 import { createFakeSecureStorage, createFakeStorage, type RowStore } from './createFakeStorage';
 import { createFakeSystemSettings } from './createFakeSystemSettings';
 
@@ -41,10 +43,12 @@ export function createFakeServices({ openRowStore = () => new Map() }: FakeServi
     links: createFakeLinks(),
     location: createFakeLocation(),
     network: createFakeNetwork(),
+    pdf: createFakePdf(),
     photos: createFakePhotos(),
     screenPrivacy: createFakeScreenPrivacy(),
     push: createFakePush(),
     secureStorage: createFakeSecureStorage(openRowStore('secure')),
+    sharing: createFakeSharing(),
     storage: createFakeStorage(openRowStore('storage')),
     systemSettings: createFakeSystemSettings(),
   } satisfies AppServices;

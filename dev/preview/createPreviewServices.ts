@@ -1,5 +1,7 @@
+import { createFakePdf } from '../fakes/createFakePdf';
 import { createFakeServices } from '../fakes/createFakeServices';
 import type { RowStore } from '../fakes/createFakeStorage';
+import { BrowserPdfPages, createBrowserSharing } from './browserDocuments';
 import { createPopupAuthorization } from './createPopupAuthorization';
 
 /** Rows in localStorage, so that reloading the page restarts the app on the same device. */
@@ -25,7 +27,12 @@ export function createPreviewServices() {
   window.addEventListener('offline', () => services.network.setConnected(false));
   window.addEventListener('online', () => services.network.setConnected(true));
 
-  return { ...services, authorization: createPopupAuthorization() };
+  return {
+    ...services,
+    authorization: createPopupAuthorization(),
+    pdf: createFakePdf(BrowserPdfPages),
+    sharing: createBrowserSharing(services),
+  };
 }
 
 export type PreviewServices = ReturnType<typeof createPreviewServices>;

@@ -5,13 +5,16 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useActiveAccount } from '../../context/AccountContext';
 import { useAppSelector } from '../../context/DataContext';
+import { DocumentViewerScreen } from '../screens/DocumentViewerScreen';
 import { FormScreen } from '../screens/FormScreen';
 import { AddConnectionScreen } from '../screens/identity/AddConnectionScreen';
 import { ConnectionsScreen } from '../screens/identity/ConnectionsScreen';
 import { EditConnectionScreen } from '../screens/identity/EditConnectionScreen';
 import { SignInScreen } from '../screens/identity/SignInScreen';
+import { InstanceDetailScreen } from '../screens/instances/InstanceDetailScreen';
 import { NotificationsScreen } from '../screens/NotificationsScreen';
 import { OutboxScreen } from '../screens/OutboxScreen';
+import { ReportScreen } from '../screens/reports/ReportScreen';
 import { ScannerScreen } from '../screens/ScannerScreen';
 import { OutOfOfficeScreen } from '../screens/settings/OutOfOfficeScreen';
 import { PasswordScreen } from '../screens/settings/PasswordScreen';
@@ -52,6 +55,9 @@ export function AppNavigator() {
             <Stack.Screen name="Notifications" component={NotificationsScreen} />
             <Stack.Screen name="Form" component={FormScreen} />
             <Stack.Screen name="Scanner" component={ScannerScreen} />
+            <Stack.Screen name="InstanceDetail" component={InstanceDetailScreen} />
+            <Stack.Screen name="Report" component={ReportScreen} />
+            <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
             <Stack.Screen name="OutOfOffice" component={OutOfOfficeScreen} />
             <Stack.Screen name="SignedInDevices" component={SignedInDevicesScreen} />
             <Stack.Screen name="Password" component={PasswordScreen} />

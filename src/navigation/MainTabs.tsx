@@ -4,6 +4,8 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { useIsTabletWidth } from '../hooks/useIsTabletWidth';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
+import { MyWorkflowsScreen } from '../screens/instances/MyWorkflowsScreen';
+import { ReportListScreen } from '../screens/reports/ReportListScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { StartScreen } from '../screens/start/StartScreen';
 import { MainTabBar } from './MainTabBar';
@@ -30,6 +32,8 @@ export function MainTabs() {
     >
       <Tab.Screen name="Inbox" component={InboxScreen} />
       <Tab.Screen name="Start" component={StartScreen} />
+      <Tab.Screen name="MyWorkflows" component={MyWorkflowsScreen} />
+      <Tab.Screen name="Reports" component={ReportListScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -38,7 +38,7 @@ export type AppStackRoutes = {
   Notifications: undefined;
   InstanceDetail: { instanceId: string };
   Report: { reportId: string };
-  DocumentViewer: { attachmentId: string; fileName: string; mimeType: string };
+  DocumentViewer: { attachmentId: string; fileName: string; mimeType: string; durationSec?: number };
   OutOfOffice: undefined;
   SignedInDevices: undefined;
   Password: undefined;

@@ -13,10 +13,12 @@ import type { LifecycleService } from './LifecycleService';
 import type { LinkService } from './LinkService';
 import type { LocationService } from './LocationService';
 import type { NetworkService } from './NetworkService';
+import type { PdfService } from './PdfService';
 import type { PhotoService } from './PhotoService';
 import type { ScreenPrivacyService } from './ScreenPrivacyService';
 import type { PushService } from './PushService';
 import type { SecureStorageService } from './SecureStorageService';
+import type { SharingService } from './SharingService';
 import type { StorageService } from './StorageService';
 import type { SystemSettingsService } from './SystemSettingsService';
 
@@ -37,10 +39,12 @@ export interface AppServices {
   links: LinkService;
   location: LocationService;
   network: NetworkService;
+  pdf: PdfService;
   photos: PhotoService;
   screenPrivacy: ScreenPrivacyService;
   push: PushService;
   secureStorage: SecureStorageService;
+  sharing: SharingService;
   storage: StorageService;
   systemSettings: SystemSettingsService;
 }

@@ -7,6 +7,7 @@ import { useTask } from '../../hooks/useTasks';
 import { createId } from '../../lib/createId';
 import { findTaskDraft } from '../../store/work/workSelectors';
 import { ScreenFrame, StackHeader } from '..';
+import { TaskMenu } from '../collaboration/TaskMenu';
 import { OfflineBanner } from '../sync/SyncBanners';
 import { DraftStatus } from './DraftControls';
 import { FormEditor } from './FormEditor';
@@ -54,7 +55,12 @@ export function TaskForm({ taskId, onDone, onBack }: TaskFormProps) {
         title={task?.stepName ?? 'Task'}
         subtitle={task?.signature}
         onBack={onBack}
-        actions={<DraftStatus draftId={draftId} />}
+        actions={
+          <>
+            <DraftStatus draftId={draftId} />
+            {task && error?.kind !== 'refused' && <TaskMenu task={task} onDelegated={onDone} />}
+          </>
+        }
       />
       {task ? (
         <FormEditor

@@ -19,8 +19,8 @@ export function formatAttachmentExtent({ durationSec, sizeBytes }: Attachment): 
 /** Returns a function that opens a file that the server holds. */
 export function useOpenAttachment() {
   const navigation = useNavigation();
-  return ({ id, fileName, mimeType }: Attachment) =>
-    navigation.navigate('DocumentViewer', { attachmentId: id, fileName, mimeType });
+  return ({ id, fileName, mimeType, durationSec }: Attachment) =>
+    navigation.navigate('DocumentViewer', { attachmentId: id, fileName, mimeType, durationSec });
 }
 
 interface AttachmentRowsProps {

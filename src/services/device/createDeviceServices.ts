@@ -14,10 +14,12 @@ import { createLifecycleService } from './createLifecycleService';
 import { createLinkService } from './createLinkService';
 import { createLocationService } from './createLocationService';
 import { createNetworkService } from './createNetworkService';
+import { createPdfService } from './createPdfService';
 import { createPhotoService } from './createPhotoService';
 import { createScreenPrivacyService } from './createScreenPrivacyService';
 import { createPushService } from './createPushService';
 import { createSecureStorageService } from './createSecureStorageService';
+import { createSharingService } from './createSharingService';
 import { createStorageService } from './createStorageService';
 import { createSystemSettingsService } from './createSystemSettingsService';
 
@@ -38,10 +40,12 @@ export function createDeviceServices(): AppServices {
     links: createLinkService(),
     location: createLocationService(),
     network: createNetworkService(),
+    pdf: createPdfService(),
     photos: createPhotoService(),
     screenPrivacy: createScreenPrivacyService(),
     push: createPushService(),
     secureStorage: createSecureStorageService(),
+    sharing: createSharingService(),
     storage: createStorageService(),
     systemSettings: createSystemSettingsService(),
   };
