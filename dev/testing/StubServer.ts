@@ -1,4 +1,4 @@
-import axios, { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+import axios, { AxiosError, type AxiosResponse, CanceledError, type InternalAxiosRequestConfig } from 'axios';
 
 import type { LiveEvent, ProblemCode, TokenGrant } from '../../src/api/api.types';
 import type { SocketHandlers, TextSocket } from '../../src/services/NetworkService';
@@ -12,6 +12,8 @@ export interface StubRequest {
   headers: Record<string, unknown>;
   /** The owner of a valid bearer token. */
   userId?: string;
+  /** Tells the client that this fraction of the body has been sent. */
+  reportUploadProgress(fraction: number): void;
 }
 
 /** Null stands for a connection that breaks before a response arrives. */
@@ -44,7 +46,10 @@ function parseBody({ data, headers }: InternalAxiosRequestConfig): StubRequest['
 }
 
 async function sendToStub(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
-  const reply = await serversByUrl.get(config.baseURL ?? '')?.receive(config);
+  const aborted = new Promise<never>((_resolve, reject) => {
+    config.signal?.addEventListener?.('abort', () => reject(new CanceledError()));
+  });
+  const reply = await Promise.race([serversByUrl.get(config.baseURL ?? '')?.receive(config), aborted]);
   if (!reply) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
   const { body, headers = {}, status = body === undefined ? 204 : 200 } = reply;
   const data: unknown = body === undefined ? '' : JSON.parse(JSON.stringify(body));
@@ -135,6 +140,8 @@ export class StubServer {
       body: parseBody(config),
       headers: config.headers.toJSON(),
       userId: this.accessTokens.get(String(config.headers.Authorization).replace('Bearer ', '')),
+      reportUploadProgress: (progress) =>
+        config.onUploadProgress?.({ progress, loaded: 0, bytes: 0, lengthComputable: true }),
     };
     this.requests.push(request);
     return this.intercept(request, () => {

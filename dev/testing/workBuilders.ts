@@ -75,7 +75,7 @@ export function attachTestPhoto(account: Account, draftId: string, fieldKey?: st
 
 export function submitTestDraft(account: Account, draftId: string, reauthToken?: string) {
   return account.outbox.submit({
-    id: createId(),
+    id: account.outbox.getSubmissionId(draftId),
     draftId,
     pathId: 'submit',
     pathName: 'Submit inspection',

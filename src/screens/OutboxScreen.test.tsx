@@ -58,19 +58,27 @@ it('counts down to the next try', async () => {
   expect(await screen.findByText(/^Next try in \d seconds?$/)).toBeOnTheScreen();
 });
 
+it('says why the last try failed', async () => {
+  await renderAfterReply({ status: 503 });
+
+  expect(await screen.findByText(/^The server had a problem/)).toBeOnTheScreen();
+});
+
 it('shows the progress of uploads', async () => {
   await attachTestPhoto(device.account, draftId);
   const stalledPhoto = await attachTestPhoto(device.account, draftId);
   let finishUpload = (_reply: StubReply) => {};
-  server.intercept = (request, respond) =>
-    request.body.id === stalledPhoto.id
-      ? new Promise((resolve) => (finishUpload = resolve))
-      : respond(request);
+  server.intercept = (request, respond) => {
+    if (request.body.id !== stalledPhoto.id) return respond(request);
+    request.reportUploadProgress(0.5);
+    return new Promise((resolve) => (finishUpload = resolve));
+  };
   const submission = submitTestDraft(device.account, draftId);
 
   renderOutbox();
 
   expect(await screen.findByText('Uploading 2 of 2 attachments')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 75 }));
   finishUpload(null);
   await act(() => submission);
 });

@@ -3,13 +3,15 @@ import type { Attachment, AttachmentUpload } from '../api.types';
 import type { ApiClient } from '../createApiClient';
 import { encodePath } from '../requests';
 
-/** Android applies the timeout to the whole upload; this allows 20 MB at about 35 KB a second. */
-const UPLOAD_TIMEOUT_MS = 10 * 60_000;
+/** An upload may take any time in total, and is aborted after this long without progress. */
+export const UPLOAD_IDLE_TIMEOUT_MS = 60_000;
 
+/** `onProgress` receives the fraction that has been sent, from 0 to 1. */
 export async function uploadAttachment(
   client: ApiClient,
   files: FileService,
   upload: Omit<AttachmentUpload, 'file'> & UploadFile,
+  onProgress: (fraction: number) => void,
 ): Promise<Attachment> {
   // The server streams the file part, so the other parts precede it.
   const form = new FormData();
@@ -18,9 +20,26 @@ export async function uploadAttachment(
   if (upload.durationSec !== undefined) form.append('durationSec', String(Math.round(upload.durationSec)));
   files.appendToForm(form, 'file', upload);
 
-  // Without this header axios labels a POST body as URL-encoded on React Native.
-  const headers = { 'Content-Type': 'multipart/form-data' };
-  return (await client.post<Attachment>('/attachments', form, { headers, timeout: UPLOAD_TIMEOUT_MS })).data;
+  const controller = new AbortController();
+  const startIdleTimer = () => setTimeout(() => controller.abort(), UPLOAD_IDLE_TIMEOUT_MS);
+  let idleTimer = startIdleTimer();
+  try {
+    const response = await client.post<Attachment>('/attachments', form, {
+      // Without this header axios labels a POST body as URL-encoded on React Native.
+      headers: { 'Content-Type': 'multipart/form-data' },
+      // Android would apply `timeout` to the whole upload.
+      timeout: 0,
+      signal: controller.signal,
+      onUploadProgress({ progress = 0 }) {
+        clearTimeout(idleTimer);
+        idleTimer = startIdleTimer();
+        onProgress(progress);
+      },
+    });
+    return response.data;
+  } finally {
+    clearTimeout(idleTimer);
+  }
 }
 
 /** Returns the URL path to pass to `Account.downloadFile`. */

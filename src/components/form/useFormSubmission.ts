@@ -6,7 +6,6 @@ import { useServices } from '../../../context/ServicesContext';
 import type { Path } from '../../api/api.types';
 import { useReauthentication } from '../../hooks/useReauthentication';
 import { useShowToast } from '../../hooks/useShowToast';
-import { createId } from '../../lib/createId';
 import { buildSubmissionValues, validateFormValues, type FieldErrors } from '../../lib/fields';
 import { COMMENT_KEY, validateComment } from '../../lib/formInput';
 import type { PendingSubmission } from '../../store/work/work.types';
@@ -67,7 +66,7 @@ export function useFormSubmission({
   /** Resolves with null when the user cancels the identity confirmation. */
   async function queueSubmission(path: Path): Promise<PendingSubmission | null> {
     const { draftId, form, instance, workflowName } = subject;
-    const id = createId();
+    const id = outbox.getSubmissionId(draftId);
     const description = instance ? `${instance.signature}, ${instance.title}` : workflowName;
     const reauthToken = path.requiresReauth
       ? await confirmIdentity({ submissionIds: [id], actionName: path.name, subject: description })

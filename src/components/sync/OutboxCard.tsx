@@ -5,10 +5,10 @@ import { useAccountSelector } from '../../../context/AccountContext';
 import { useHasNetwork } from '../../hooks/useIsOffline';
 import { formatTimeFromNow, formatTimestamp } from '../../lib/dates';
 import type { OutboxItem } from '../../store/work/work.types';
-import { listSubmittedAttachments } from '../../store/work/workSelectors';
+import { getUploadedFraction, listSubmittedAttachments } from '../../store/work/workSelectors';
 import { AppText } from '../AppText';
 import { NoticeBanner } from '../NoticeBanner';
-import { StepProgress } from '../StepProgress';
+import { ProgressBar } from '../ProgressBar';
 import { SurfaceCard } from '../SurfaceCard';
 import { StatusBadge } from '../ToneBadge';
 import { type CardAction, CardActions } from './CardActions';
@@ -48,13 +48,19 @@ function RetryCountdown({ nextAttemptAt }: { nextAttemptAt: number }) {
 function QueuedStatus({ item }: { item: OutboxItem }) {
   if (!useHasNetwork()) return <StatusText>Sends when you’re back online</StatusText>;
   if (item.nextAttemptAt === undefined) return <StatusText>Waiting to send</StatusText>;
-  return <RetryCountdown key={item.nextAttemptAt} nextAttemptAt={item.nextAttemptAt} />;
+  return (
+    <View>
+      {item.failure && <StatusText>{item.failure.message}</StatusText>}
+      <RetryCountdown key={item.nextAttemptAt} nextAttemptAt={item.nextAttemptAt} />
+    </View>
+  );
 }
 
 function SendingStatus({ item }: { item: OutboxItem }) {
   const draft = useAccountSelector(({ work }) =>
     item.kind === 'submission' ? work.drafts[item.draftId] : undefined,
   );
+  const upload = useAccountSelector(({ status }) => status.upload);
   const attachments = draft && item.kind === 'submission' ? listSubmittedAttachments(draft, item) : [];
   const uploadedCount = attachments.filter(({ uploadState }) => uploadState === 'Uploaded').length;
   if (uploadedCount === attachments.length) return <StatusText>Waiting for the server</StatusText>;
@@ -63,7 +69,7 @@ function SendingStatus({ item }: { item: OutboxItem }) {
   const label = `Uploading ${uploadedCount + 1} of ${attachments.length} ${noun}`;
   return (
     <>
-      <StepProgress stepCount={attachments.length} filledCount={uploadedCount} label={label} />
+      <ProgressBar fraction={getUploadedFraction(attachments, upload)} label={label} />
       <StatusText>{label}</StatusText>
     </>
   );

@@ -120,6 +120,10 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
   const subscriptions = [
     persistence.flushOnChange(() => lifecycle.getState() !== 'active'),
     lifecycle.onChange(() => void persistence.flush()),
+    persistence.onReadRecovered(() => {
+      store.dispatch(workActions.workRestored(Date.now()));
+      void outbox.sendNow();
+    }),
   ];
 
   return {

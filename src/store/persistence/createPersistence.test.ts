@@ -42,6 +42,16 @@ describe('drafts', () => {
     expect(device.account.drafts.get(draftId)?.values).toEqual({ condition: 'dented' });
   });
 
+  it('reach storage within a second right after a launch', async () => {
+    await device.restart();
+    const draftId = saveTestDraft(device.account);
+
+    await jest.advanceTimersByTimeAsync(1000);
+    await device.restart();
+
+    expect(device.account.drafts.get(draftId)).toBeDefined();
+  });
+
   it('survive going to the background after 200 ms and being killed', async () => {
     const draftId = saveTestDraft(device.account);
     await jest.advanceTimersByTimeAsync(200);

@@ -39,6 +39,8 @@ export interface Persistence {
   flushOnChange(shouldFlush: () => boolean): Unsubscribe;
   getFailure(): StorageFailure | null;
   onFailureChange(listener: () => void): Unsubscribe;
+  /** Notifies `listener` when `retry` has merged a slice into the store. */
+  onReadRecovered(listener: () => void): Unsubscribe;
   /** Repeats failed reads, merging their result into the store, and failed writes. */
   retry(): Promise<void>;
   /** Writes pending changes, and nothing after that. */
@@ -62,14 +64,16 @@ export async function readStoredSlice<State>(storage: StorageService, key: strin
 export function createPersistence(storage: StorageService): Persistence {
   const chunkedStorage = createChunkedStorage(storage);
   const failureChanges = createEmitter();
+  const readRecoveries = createEmitter();
   /** For each key whose read failed, the function that repeats it. These keys are never written. */
   const failedReads = new Map<string, () => Promise<PersistedState>>();
   const failedWrites = new Set<string>();
   const latestValues = new Map<string, string>();
   const storedValues = new Map<string, string | null>();
   const writeQueues = new Map<string, Promise<void>>();
-  let started: { store: Store; persistor: Persistor } | undefined;
+  let started: { store: Store; persistor: Persistor; unsubscribe: Unsubscribe } | undefined;
   let isFlushing = false;
+  let flushTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function writeDurably(key: string, value: string): Promise<void> {
     try {
@@ -142,7 +146,14 @@ export function createPersistence(storage: StorageService): Persistence {
     isFlushing = true;
     const writes = started?.persistor.flush();
     isFlushing = false;
+    clearTimeout(flushTimer);
+    flushTimer = undefined;
     await writes;
+  }
+
+  /** The library waits one `throttle` interval for each changed property, so it cannot bound the delay. */
+  function scheduleFlush(): void {
+    flushTimer ??= setTimeout(flush, WRITE_DELAY_MS);
   }
 
   return {
@@ -150,7 +161,8 @@ export function createPersistence(storage: StorageService): Persistence {
     flush,
     start: (store) =>
       new Promise((resolve) => {
-        started = { store, persistor: persistStore(store, null, resolve) };
+        const unsubscribe = store.subscribe(scheduleFlush);
+        started = { store, unsubscribe, persistor: persistStore(store, null, resolve) };
       }),
     flushOnChange(shouldFlush) {
       if (!started) throw new Error('flushOnChange requires a started store');
@@ -163,6 +175,7 @@ export function createPersistence(storage: StorageService): Persistence {
       return failedWrites.size > 0 ? 'write' : null;
     },
     onFailureChange: failureChanges.subscribe,
+    onReadRecovered: readRecoveries.subscribe,
     async retry() {
       for (const [key, repeatRead] of failedReads) {
         try {
@@ -172,11 +185,13 @@ export function createPersistence(storage: StorageService): Persistence {
         }
         await flush();
         failedReads.delete(key);
+        readRecoveries.emit();
       }
       await Promise.all([...latestValues.keys()].map(enqueueWrite));
       failureChanges.emit();
     },
     async close() {
+      started?.unsubscribe();
       const lastWrite = flush();
       started?.persistor.pause();
       await lastWrite;

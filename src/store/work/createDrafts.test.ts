@@ -41,7 +41,7 @@ it("does not freeze the form's own objects", () => {
 
 it("stores a file in the account's directory, whatever its name", async () => {
   const attachment = {
-    sourceUri: 'data:,',
+    sourceUri: 'data:text/plain;base64,AQID',
     kind: 'document',
     fileName: '../../app',
     mimeType: 'text/plain',
@@ -64,6 +64,12 @@ it('refuses a larger file and keeps no copy', async () => {
   await expect(attachPhoto()).rejects.toThrow('20 MB');
 
   expect(listFilePaths()).toEqual([]);
+});
+
+it('refuses an empty file, which the server would refuse later', async () => {
+  reportFileSize(0);
+
+  await expect(attachPhoto()).rejects.toThrow('This file is empty.');
 });
 
 it('refuses the 51st attachment', async () => {

@@ -63,6 +63,7 @@ export function createDrafts({ store, files, directory, flush, isStorageCurrent 
   function findAttachmentProblem(draftId: string, sizeBytes: number): string | undefined {
     const draft = get(draftId);
     if (!draft || isDraftLocked(getWork(), draftId)) return 'This form can no longer be changed.';
+    if (sizeBytes === 0) return 'This file is empty.';
     if (sizeBytes > MAX_ATTACHMENT_BYTES) return 'This file is larger than the 20 MB limit.';
     if (draft.attachments.length >= MAX_ATTACHMENT_COUNT) {
       return `A form can have at most ${MAX_ATTACHMENT_COUNT} attachments.`;

@@ -24,6 +24,11 @@ export interface SubmissionRequest {
  * when offline, or after 8 seconds.
  */
 export interface Outbox {
+  /**
+   * Returns the idempotency key for a draft, saved or not. It depends only on the stored draft, so a
+   * draft that outlives its sent submission, as on a full disk, cannot be applied a second time.
+   */
+  getSubmissionId(draftId: string): string;
   /** Queues a saved draft. If its outcome is still unknown, returns the item that holds it. */
   submit(request: SubmissionRequest): Promise<PendingSubmission>;
   submitComment(comment: Pick<PendingComment, 'instanceId' | 'title' | 'text'>): Promise<PendingComment>;
@@ -69,6 +74,7 @@ export function createOutbox(options: OutboxSenderOptions): Outbox {
   return {
     sendNow: sender.sendNow,
     stop: sender.stop,
+    getSubmissionId: (draftId) => drafts.get(draftId)?.nextSubmissionId ?? draftId,
     async submit({ reauthToken, values, ...request }) {
       const existing = findDraftSubmission(getWork(), request.draftId);
       if (existing && isDraftLocked(getWork(), request.draftId)) return existing;

@@ -1,6 +1,7 @@
 import { type ApiError, toApiError } from '../../api/ApiError';
 import { createComment } from '../../api/instances/instances.api';
 import { getSubmissionRetryDelayMs, MAX_SUBMISSION_RETRY_DELAY_MS } from '../../lib/backoff';
+import { createId } from '../../lib/createId';
 import type { Drafts } from './createDrafts';
 import { type SendContext, sendSubmission } from './sendSubmission';
 import type { OutboxItem } from './work.types';
@@ -82,7 +83,6 @@ export function createOutboxSender(options: OutboxSenderOptions): OutboxSender {
     const wasDue = getWaitMs(item) === 0;
     expeditedIds.delete(item.id);
     store.dispatch(workActions.itemUpdated({ id: item.id, changes: { state: 'Sending' } }));
-    // The idempotency key reaches storage before it reaches the server.
     await drafts.flush();
     try {
       await deliverItem(item);
@@ -93,6 +93,12 @@ export function createOutboxSender(options: OutboxSenderOptions): OutboxSender {
       // Only scheduled attempts count, so opening the app repeatedly does not exhaust the retries.
       const changes = getFailureChanges(item, error, wasDue && canSend());
       store.dispatch(workActions.itemUpdated({ id: item.id, changes }));
+      // A 4xx response without a code comes from a proxy, and an earlier attempt may have been applied.
+      if (item.kind === 'submission' && error.kind === 'refused' && error.code) {
+        store.dispatch(
+          workActions.submissionIdRotated({ draftId: item.draftId, nextSubmissionId: createId() }),
+        );
+      }
       await drafts.flush();
       onFailed(item, error);
     }

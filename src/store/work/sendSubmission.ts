@@ -5,6 +5,7 @@ import type { ApiClient } from '../../api/createApiClient';
 import { createSubmission } from '../../api/submissions/submissions.api';
 import type { FileService } from '../../services/FileService';
 import type { AccountStore } from '../account/createAccountStore';
+import { uploadProgressed } from '../account/statusSlice';
 import type { DraftAttachment, PendingSubmission, UploadState } from './work.types';
 import { listSubmittedAttachments } from './workSelectors';
 import { workActions } from './workSlice';
@@ -25,13 +26,16 @@ async function uploadFiles(
       store.dispatch(
         workActions.uploadStateChanged({ draftId, attachmentIds: [attachment.id], uploadState }),
       );
+    const reportProgress = (fraction: number) =>
+      store.dispatch(uploadProgressed({ attachmentId: attachment.id, fraction }));
+    reportProgress(0);
     setUploadState('Uploading');
     try {
       if (!(await files.getFile(attachment.path))) {
         const message = `“${attachment.fileName}” is no longer on this device. Remove it and send again.`;
         throw new ApiError('refused', { message });
       }
-      await uploadAttachment(client, files, attachment);
+      await uploadAttachment(client, files, attachment, reportProgress);
       setUploadState('Uploaded');
     } catch (error) {
       setUploadState(toApiError(error).kind === 'refused' ? 'Failed' : 'Local');

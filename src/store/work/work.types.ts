@@ -30,10 +30,14 @@ export interface Draft {
   people?: Person[];
   comment: string;
   attachments: DraftAttachment[];
+  /** The idempotency key of the next submission. Absent until the server has refused one. */
+  nextSubmissionId?: string;
   updatedAt: string;
 }
 
-export type DraftContent = Omit<Draft, 'comment' | 'attachments' | 'updatedAt'> & { comment?: string };
+export type DraftContent = Omit<Draft, 'comment' | 'attachments' | 'nextSubmissionId' | 'updatedAt'> & {
+  comment?: string;
+};
 
 export type OutboxState = 'Queued' | 'Sending' | 'Done' | 'Failed';
 
@@ -41,7 +45,7 @@ export interface OutboxFailure {
   message: string;
   code?: ApiErrorCode;
   fieldErrors: Record<string, string>;
-  /** True when the item is known not to be applied; false when its outcome is unknown. */
+  /** True after a 4xx response; false when the outcome is unknown. */
   isRefusal: boolean;
 }
 

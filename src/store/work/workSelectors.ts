@@ -1,5 +1,6 @@
 import { getTableRows } from '../../lib/fields';
 import { getAttachmentIds } from '../../lib/formInput';
+import type { UploadProgress } from '../account/statusSlice';
 import type { Draft, DraftAttachment, OutboxItem, PendingSubmission, WorkState } from './work.types';
 
 export type TaskWorkState = 'none' | 'draft' | 'queued' | 'failed';
@@ -55,6 +56,18 @@ export function listSubmittedAttachments(draft: Draft, submission: PendingSubmis
     const cellValues = getTableRows(value).flatMap(Object.values);
     return [value, ...cellValues].flatMap(getAttachmentIds).includes(id);
   });
+}
+
+/** Returns the fraction of the bytes of `attachments` that has been sent, from 0 to 1. */
+export function getUploadedFraction(attachments: DraftAttachment[], upload?: UploadProgress): number {
+  let sentBytes = 0;
+  let totalBytes = 0;
+  for (const { id, sizeBytes, uploadState } of attachments) {
+    totalBytes += sizeBytes;
+    if (uploadState === 'Uploaded') sentBytes += sizeBytes;
+    if (uploadState === 'Uploading' && id === upload?.attachmentId) sentBytes += sizeBytes * upload.fraction;
+  }
+  return sentBytes / totalBytes;
 }
 
 export function countUnsentItems(work: WorkState): number {

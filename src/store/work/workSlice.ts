@@ -2,12 +2,26 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { SubmissionResult } from '../../api/api.types';
 import type { SliceFormat } from '../persistence/createPersistence';
-import type { Draft, DraftAttachment, DraftContent, OutboxItem, UploadState, WorkState } from './work.types';
+import type {
+  Draft,
+  DraftAttachment,
+  DraftContent,
+  OutboxFailure,
+  OutboxItem,
+  UploadState,
+  WorkState,
+} from './work.types';
 import { findDraftSubmission, isDraftLocked } from './workSelectors';
 
 export const WORK_FORMAT: SliceFormat = { version: 1, migrations: {} };
 
 const SENT_ITEM_RETENTION_MS = 24 * 60 * 60_000;
+
+const INTERRUPTED_FAILURE: OutboxFailure = {
+  message: 'The app closed while this was being sent.',
+  fieldErrors: {},
+  isRefusal: false,
+};
 
 type ItemChanges = Partial<Pick<OutboxItem, 'state' | 'attempts' | 'nextAttemptAt' | 'failure'>>;
 
@@ -26,12 +40,12 @@ interface UploadStateChange {
 
 const initialState: WorkState = { drafts: {}, outbox: {} };
 
-/** Changed content needs a new idempotency key, so an edit retires the refused submission. */
 function removeSubmission(state: WorkState, draftId: string): void {
   const submission = findDraftSubmission(state, draftId);
   if (submission) delete state.outbox[submission.id];
 }
 
+/** An edit retires the refused submission, whose values are out of date. */
 function beginEdit(state: WorkState, draftId: string): Draft | undefined {
   if (isDraftLocked(state, draftId)) return undefined;
   removeSubmission(state, draftId);
@@ -49,7 +63,12 @@ export const workSlice = createSlice({
         ...payload,
         comment: payload.comment ?? draft?.comment ?? '',
         attachments: draft?.attachments ?? [],
+        nextSubmissionId: draft?.nextSubmissionId,
       };
+    },
+    submissionIdRotated(state, { payload }: PayloadAction<{ draftId: string; nextSubmissionId: string }>) {
+      const draft = state.drafts[payload.draftId];
+      if (draft) draft.nextSubmissionId = payload.nextSubmissionId;
     },
     attachmentAdded(state, { payload }: PayloadAction<{ draftId: string; attachment: DraftAttachment }>) {
       beginEdit(state, payload.draftId)?.attachments.push(payload.attachment);
@@ -90,7 +109,7 @@ export const workSlice = createSlice({
     /** Resets what the previous process left in flight, and forgets items sent long ago. */
     workRestored(state, { payload: now }: PayloadAction<number>) {
       for (const item of Object.values(state.outbox)) {
-        if (item.state === 'Sending') item.state = 'Queued';
+        if (item.state === 'Sending') Object.assign(item, { state: 'Queued', failure: INTERRUPTED_FAILURE });
         if (item.sentAt !== undefined && now - item.sentAt > SENT_ITEM_RETENTION_MS)
           delete state.outbox[item.id];
       }
