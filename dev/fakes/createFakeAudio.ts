@@ -8,6 +8,8 @@ export interface FakeAudio extends AudioService {
   setRecordingDuration(durationMs: number): void;
   /** Pauses the current recording, as a phone call does. */
   interruptRecording(): void;
+  /** Ends the current recording for good, as an encoder error does. */
+  endRecording(): void;
 }
 
 const PLAYBACK_TICK_MS = 200;
@@ -43,6 +45,7 @@ function createSilentPlayer(durationMs: number, onStatus: (status: PlaybackStatu
 export function createFakeAudio(): FakeAudio {
   const faults = { isPermissionDenied: false };
   let isInUse = false;
+  let hasEnded = false;
   let recordedMs = 0;
   let resumedAt: number | null = null;
 
@@ -66,8 +69,13 @@ export function createFakeAudio(): FakeAudio {
       resumedAt &&= Date.now();
     },
     interruptRecording: pause,
+    endRecording() {
+      pause();
+      hasEnded = true;
+    },
     async startRecording() {
       isInUse = true;
+      hasEnded = false;
       recordedMs = 0;
       resumedAt = Date.now();
       return {
@@ -75,7 +83,7 @@ export function createFakeAudio(): FakeAudio {
           if (!isInUse) throw new Error('The recorder was released');
           const durationMs = getDurationMs();
           const level = 0.15 + 0.8 * Math.abs(Math.sin(durationMs / 170) * Math.cos(durationMs / 610));
-          return { isRecording: resumedAt !== null, durationMs, level };
+          return { isRecording: resumedAt !== null, hasEnded, durationMs, level };
         },
         pause,
         resume,

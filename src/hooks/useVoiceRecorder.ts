@@ -72,8 +72,8 @@ export function useVoiceRecorder() {
 
   const pollStatus = useEffectEvent(() => {
     if (!recorder.current || state.phase !== 'recording') return;
-    const { isRecording, durationMs, level } = recorder.current.getStatus();
-    if (durationMs >= MAX_VOICE_DURATION_MS - POLL_INTERVAL_MS) return void stopRecording();
+    const { isRecording, hasEnded, durationMs, level } = recorder.current.getStatus();
+    if (hasEnded || durationMs >= MAX_VOICE_DURATION_MS - POLL_INTERVAL_MS) return void stopRecording();
     if (!isRecording && state.isPaused) return;
     const levels = isRecording ? [...state.levels, level] : state.levels;
     setState({ phase: 'recording', isPaused: !isRecording, durationMs, levels });

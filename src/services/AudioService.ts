@@ -1,6 +1,8 @@
 export interface RecorderStatus {
   /** False while paused, whether by the user or by an interruption such as a phone call. */
   isRecording: boolean;
+  /** True once the system has ended the recording, as on a full disk. It cannot be resumed. */
+  hasEnded: boolean;
   /** Excludes paused time. */
   durationMs: number;
   /** Input level from 0 to 1. */

@@ -27,15 +27,39 @@ interface FormEditorProps extends PropsWithChildren {
 
 /** The scrolling form below `children`, and its path buttons. */
 export function FormEditor(props: FormEditorProps) {
-  const { draftId, form, storedValues } = props.subject;
+  const [captureCount, setCaptureCount] = useState(0);
+  const beginCapture = useCallback(() => {
+    setCaptureCount((count) => count + 1);
+    return () => setCaptureCount((count) => count - 1);
+  }, []);
+  const isCapturing = captureCount > 0;
+  // A change from the server would unmount the camera or the recorder, so it waits for the capture.
+  const [heldProps, setHeldProps] = useState<FormEditorProps>();
+  if (isCapturing !== (heldProps !== undefined)) setHeldProps(isCapturing ? props : undefined);
+  const { subject, blockingMessage } = heldProps ?? props;
+
+  const { draftId, form, storedValues } = subject;
   // The state is built again when the server's form or values change, or the draft is discarded.
   const contentKey = useMemo(() => JSON.stringify([form.fields, storedValues]), [form.fields, storedValues]);
   const discardCount = useDiscardCount(draftId);
-  const subject = discardCount === 0 ? props.subject : { ...props.subject, isDraftSavedOnOpen: false };
-  return <EditorContent key={`${discardCount}/${contentKey}`} {...props} subject={subject} />;
+  return (
+    <EditorContent
+      key={`${discardCount}/${contentKey}`}
+      {...props}
+      subject={discardCount === 0 ? subject : { ...subject, isDraftSavedOnOpen: false }}
+      blockingMessage={blockingMessage}
+      isCapturing={isCapturing}
+      beginCapture={beginCapture}
+    />
+  );
 }
 
-function EditorContent({ subject, blockingMessage, onDone, onDiscarded, children }: FormEditorProps) {
+interface EditorContentProps extends FormEditorProps, Pick<FormSession, 'beginCapture'> {
+  isCapturing: boolean;
+}
+
+function EditorContent(props: EditorContentProps) {
+  const { subject, blockingMessage, isCapturing, beginCapture, onDone, onDiscarded, children } = props;
   const { draftId, form, storedAttachments } = subject;
   const { formMethods, people, addPerson, saveDraft } = useDraftForm(subject);
   const { scrollViewRef, contentRef, registerAnchor, showErrors } = useFormErrors(form.fields, formMethods);
@@ -57,12 +81,6 @@ function EditorContent({ subject, blockingMessage, onDone, onDiscarded, children
     if (serverErrors) showServerErrors(serverErrors);
   }, [serverErrors]);
 
-  const [importCount, setImportCount] = useState(0);
-  const trackImport = useCallback<FormSession['trackImport']>((task) => {
-    setImportCount((count) => count + 1);
-    return task.finally(() => setImportCount((count) => count - 1));
-  }, []);
-
   const session = useMemo<FormSession>(
     () => ({
       draftId,
@@ -71,10 +89,10 @@ function EditorContent({ subject, blockingMessage, onDone, onDiscarded, children
       people,
       addPerson,
       saveDraft,
-      trackImport,
+      beginCapture,
       registerAnchor,
     }),
-    [draftId, form.fields, storedAttachments, people, addPerson, saveDraft, trackImport, registerAnchor],
+    [draftId, form.fields, storedAttachments, people, addPerson, saveDraft, beginCapture, registerAnchor],
   );
 
   return (
@@ -103,7 +121,7 @@ function EditorContent({ subject, blockingMessage, onDone, onDiscarded, children
               paths={form.paths}
               subjectText={`“${subject.instance?.title ?? subject.workflowName}”`}
               activePath={activePath}
-              isDisabled={importCount > 0}
+              isDisabled={isCapturing}
               onValidate={validatePath}
               onSubmit={submitPath}
             />

@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 import type { View } from 'react-native';
 
 import type { Attachment, FieldValues, Form, FormField, Person } from '../../api/api.types';
@@ -37,8 +37,8 @@ export interface FormSession {
   addPerson(person: Person): void;
   /** Creates or updates the draft from the current input. */
   saveDraft(): void;
-  /** Keeps the paths disabled until `task` settles, so that no submission leaves without its files. */
-  trackImport<Result>(task: Promise<Result>): Promise<Result>;
+  /** Registers a capture in progress; see `usePendingCapture`. Returns the function that ends it. */
+  beginCapture(): () => void;
   /** Registers the view to scroll to for the error key `key`. Returns the ref cleanup. */
   registerAnchor(key: string, view: View | null): () => void;
 }
@@ -49,4 +49,13 @@ export function useFormSession(): FormSession {
   const session = useContext(FormSessionContext);
   if (!session) throw new Error('useFormSession requires a FormEditor ancestor');
   return session;
+}
+
+/**
+ * While `isPending`, the form offers no path and ignores changes from the server, so that a photo,
+ * recording, file or location that is on its way into the draft is not lost.
+ */
+export function usePendingCapture(isPending: boolean): void {
+  const { beginCapture } = useFormSession();
+  useEffect(() => (isPending ? beginCapture() : undefined), [isPending, beginCapture]);
 }

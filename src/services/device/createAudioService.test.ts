@@ -1,12 +1,15 @@
 import { setAudioModeAsync } from 'expo-audio';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Platform } from 'react-native';
 
 import { createAudioService } from './createAudioService';
 
 const mockRecorder = {
   uri: 'file:///cache/recording.m4a',
   prepareToRecordAsync: jest.fn(),
+  isRecording: true,
   record: jest.fn(),
+  pause: jest.fn(),
   stop: jest.fn(),
   release: jest.fn(),
   getStatus: jest.fn(),
@@ -36,6 +39,7 @@ const audio = createAudioService();
 
 beforeEach(() => {
   jest.clearAllMocks();
+  mockRecorder.isRecording = true;
   mockPlayer.addListener.mockReturnValue({ remove: jest.fn() });
   mockRecorder.getStatus.mockReturnValue({ isRecording: true, durationMillis: 10_000 });
   mockRecorder.stop.mockImplementation(async () => {
@@ -73,6 +77,20 @@ describe('recording', () => {
   it('reads the duration before stop resets it', async () => {
     const recorder = await audio.startRecording();
     await expect(recorder.stop()).resolves.toEqual({ uri: mockRecorder.uri, durationMs: 10_000 });
+  });
+
+  it('keeps the duration when the system ends the recording', async () => {
+    const recorder = await audio.startRecording();
+    recorder.getStatus();
+    mockRecorder.getStatus.mockReturnValue({ canRecord: false, isRecording: false, durationMillis: 0 });
+    expect(recorder.getStatus()).toMatchObject({ hasEnded: true, durationMs: 10_000 });
+  });
+
+  it('pauses a halted recorder on iOS, whose status would go on counting', async () => {
+    const recorder = await audio.startRecording();
+    mockRecorder.isRecording = false;
+    recorder.getStatus();
+    expect(mockRecorder.pause).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
   });
 
   it.each([

@@ -9,7 +9,13 @@ import {
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 
-import type { AudioService, PlaybackStatus, VoicePlayer, VoiceRecorder } from '../AudioService';
+import type {
+  AudioService,
+  PlaybackStatus,
+  RecorderStatus,
+  VoicePlayer,
+  VoiceRecorder,
+} from '../AudioService';
 
 // `HIGH_QUALITY` is the preset that is AAC on both platforms. Mono at 64 kbit/s is 2.4 MB in 5 minutes.
 const RECORDING_OPTIONS: RecordingOptions = {
@@ -55,20 +61,27 @@ async function startRecording(): Promise<VoiceRecorder> {
     throw error;
   }
 
+  // The native duration drops to 0 when the recording ends, whether by `stop` or by the system.
+  let durationMs = 0;
+
+  function getStatus(): RecorderStatus {
+    // When a call halts an iOS recorder, its status can go on counting, and `record` does nothing until `pause`.
+    if (Platform.OS === 'ios' && !recorder.isRecording) recorder.pause();
+    const { canRecord, isRecording, durationMillis, metering = SILENCE_DB } = recorder.getStatus();
+    durationMs = Math.max(durationMs, durationMillis);
+    return { isRecording, hasEnded: !canRecord, durationMs, level: convertDecibelsToLevel(metering) };
+  }
+
   return {
-    getStatus() {
-      const { isRecording, durationMillis, metering = SILENCE_DB } = recorder.getStatus();
-      return { isRecording, durationMs: durationMillis, level: convertDecibelsToLevel(metering) };
-    },
+    getStatus,
     pause: () => recorder.pause(),
     resume: () => recorder.record(),
     async stop() {
       try {
-        // `stop` resets the duration.
-        const durationMs = recorder.getStatus().durationMillis;
+        const { durationMs: finalDurationMs } = getStatus();
         await recorder.stop();
         if (!recorder.uri) throw new Error('AudioRecorder.uri is empty after stop');
-        return { uri: recorder.uri, durationMs };
+        return { uri: recorder.uri, durationMs: finalDurationMs };
       } finally {
         await releaseRecorder();
       }

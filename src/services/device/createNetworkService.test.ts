@@ -1,8 +1,13 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { createNetworkService } from './createNetworkService';
 
-jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), addEventListener: jest.fn() }));
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: jest.fn(),
+  addEventListener: jest.fn(),
+  refresh: jest.fn(),
+}));
 
 const netInfo = jest.mocked(NetInfo);
 
@@ -31,4 +36,13 @@ it('notifies listeners of changes only', () => {
   [true, false, false, true].forEach(reportState);
 
   expect(listener.mock.calls).toEqual([[false], [true]]);
+});
+
+it('reads the state again on returning to the foreground', () => {
+  const addAppStateListener = jest.spyOn(AppState, 'addEventListener');
+  createNetworkService();
+
+  addAppStateListener.mock.lastCall?.[1]('active');
+
+  expect(netInfo.refresh).toHaveBeenCalledTimes(1);
 });

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { createEmitter } from '../../lib/emitter';
 import type { NetworkService } from '../NetworkService';
@@ -16,6 +17,10 @@ export function createNetworkService(): NetworkService {
     if (nextIsConnected === isConnected) return;
     isConnected = nextIsConnected;
     changes.emit(isConnected);
+  });
+  // iOS sends no event for a change in the background, and a stale `false` would block every request.
+  AppState.addEventListener('change', (status) => {
+    if (status === 'active') void NetInfo.refresh();
   });
 
   return {

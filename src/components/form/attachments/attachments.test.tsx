@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { SAMPLE_PDF_URI, SAMPLE_PHOTO_URI } from '../../../../dev/fakes/sampleFiles';
 import { buildField, changeText, FormFixture, pressControl } from '../../../../dev/testing/FormFixture';
+import { buildTaskDetail } from '../../../../dev/testing/workBuilders';
 import { MAX_VOICE_DURATION_MS } from '../../../hooks/useVoiceRecorder';
 import { MAX_ATTACHMENT_BYTES, MAX_ATTACHMENT_COUNT } from '../../../store/work/createDrafts';
 
@@ -84,6 +85,24 @@ describe('voice recorder', () => {
     await recordFor(MAX_VOICE_DURATION_MS + 500);
     await pressControl('Keep');
     await waitFor(() => expect(listAttachments()).toMatchObject([{ durationSec: 300 }]));
+  });
+
+  it('offers what was recorded when the system ends the recording', async () => {
+    await recordFor(8000);
+    fixture.services.audio.endRecording();
+    await pressControl('Keep');
+    await waitFor(() => expect(listAttachments()).toMatchObject([{ durationSec: 8 }]));
+  });
+
+  it('goes on when the task changes on the server', async () => {
+    await recordFor(9000);
+    const form = { fields: [buildField('Note', 'text')], paths: [] };
+    fixture.serveTask(buildTaskDetail('1', { form }));
+    await act(() => fixture.device.account.synchronize());
+    await pressControl('Stop recording');
+    await pressControl('Keep');
+    await screen.findByLabelText('Note');
+    expect(listAttachments()).toMatchObject([{ durationSec: 9 }]);
   });
 
   it('plays the recording back', async () => {

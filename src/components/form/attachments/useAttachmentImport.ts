@@ -17,7 +17,7 @@ export interface AttachmentTarget {
 export function useAttachmentImport({ fieldKey, onAdded }: AttachmentTarget) {
   const { drafts } = useAccount();
   const { photos, documentPicker, haptics } = useServices();
-  const { draftId, saveDraft, trackImport } = useFormSession();
+  const { draftId, saveDraft } = useFormSession();
   const [isBusy, setIsBusy] = useState(false);
   const [failures, setFailures] = useState<string[]>([]);
 
@@ -64,7 +64,7 @@ export function useAttachmentImport({ fieldKey, onAdded }: AttachmentTarget) {
     const messages = new Set<string | undefined>();
     setIsBusy(true);
     try {
-      for (const item of await picking) messages.add(await trackImport(attachItem(item)));
+      for (const item of await picking) messages.add(await attachItem(item));
     } catch {
       messages.add('The file could not be opened. Try again, or choose another.');
     }

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { ActionMenuSheet, NoticeBanner, type MenuAction } from '../..';
 import { CameraModal } from '../../capture/CameraModal';
 import { VoiceRecorderSheet } from '../../capture/VoiceRecorderSheet';
+import { usePendingCapture } from '../FormSession';
 import { useAttachmentImport, type AttachmentTarget } from './useAttachmentImport';
 
 type AttachmentSource = 'camera' | 'recorder' | 'fileMenu' | 'anyMenu';
@@ -13,6 +14,7 @@ export function useAttachmentSources(target: AttachmentTarget) {
   const importer = useAttachmentImport(target);
   const [openSource, setOpenSource] = useState<AttachmentSource>();
   const closeSource = () => setOpenSource(undefined);
+  usePendingCapture(importer.isBusy || openSource === 'camera' || openSource === 'recorder');
 
   function open(source: AttachmentSource) {
     Keyboard.dismiss();

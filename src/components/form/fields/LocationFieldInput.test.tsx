@@ -29,6 +29,13 @@ it.each([
   expect(fixture.drafts).toEqual([]);
 });
 
+it('offers no path while it waits for a fix', async () => {
+  jest.useFakeTimers();
+  fixture.services.location.state.signal = 'none';
+  await pressControl(CAPTURE_BUTTON);
+  expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
+});
+
 it('times out when no fix arrives', async () => {
   fixture.services.location.state.signal = 'none';
   jest.useFakeTimers();

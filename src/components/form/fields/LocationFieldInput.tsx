@@ -1,4 +1,4 @@
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { ActivityIndicator, Pressable, useWindowDimensions, View } from 'react-native';
 
 import { useServices } from '../../../../context/ServicesContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
@@ -7,7 +7,11 @@ import { formatTimestamp } from '../../../lib/dates';
 import { isLocationValue } from '../../../lib/fields';
 import { useAppTheme } from '../../../theme';
 import { AppText, IconButton, IconTile, LabeledControl, NoticeBanner } from '../..';
+import { usePendingCapture } from '../FormSession';
 import { useFieldValue, type FieldInputProps } from './useFieldValue';
+
+/** On a narrower window the coordinates would wrap between the icon and both actions. */
+const MIN_WIDTH_WITH_ICON = 360;
 
 const FAILURE_MESSAGES: Record<LocationFailure, string> = {
   denied: 'Location access is off. Allow it in the settings.',
@@ -35,7 +39,9 @@ export function LocationFieldInput(props: FieldInputProps) {
   const canClear = hasValue && !captions.isRequired;
   const { title, subtitle } = describeLocation(value);
   const failureMessage = failure && FAILURE_MESSAGES[failure];
+  const hasRoomForIcon = useWindowDimensions().width >= MIN_WIDTH_WITH_ICON || !canClear;
   useAnnouncement(failureMessage);
+  usePendingCapture(isLocating);
 
   return (
     <LabeledControl {...captions}>
@@ -49,10 +55,12 @@ export function LocationFieldInput(props: FieldInputProps) {
           onPress={captureLocation}
           className={`flex-1 flex-row items-center gap-3 py-3 pl-3.5 active:opacity-60 ${canClear ? '' : 'pr-3.5'}`}
         >
-          <IconTile
-            icon={hasValue ? 'location' : 'location-outline'}
-            tone={hasValue ? 'success' : 'primary'}
-          />
+          {hasRoomForIcon && (
+            <IconTile
+              icon={hasValue ? 'location' : 'location-outline'}
+              tone={hasValue ? 'success' : 'primary'}
+            />
+          )}
           <View className="flex-1">
             <AppText variant="cardTitle">{title}</AppText>
             <AppText variant="secondary" color="textMuted">
