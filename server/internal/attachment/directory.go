@@ -9,6 +9,7 @@ import (
 	"io/fs"
 	"os"
 	"path/filepath"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -17,8 +18,11 @@ import (
 // DirectoryName is the subdirectory of the data directory that holds the files.
 const DirectoryName = "attachments"
 
-// stagingDirectoryName holds files that are still being received.
-const stagingDirectoryName = "staging"
+const (
+	// stagingDirectoryName holds files that are still being received, and the markers of MarkPending.
+	stagingDirectoryName = "staging"
+	pendingMarkerPrefix  = "pending-"
+)
 
 // Directory stores files under generated names. A file is complete and durable once it has its name.
 type Directory struct {
@@ -63,7 +67,7 @@ func (d *Directory) Stage(content io.Reader) (*StagedFile, error) {
 
 // Discard removes the temporary file. It has no effect after Directory.Commit.
 func (f *StagedFile) Discard() {
-	_ = os.Remove(f.Path) // DeleteStagedFiles removes what is left.
+	_ = os.Remove(f.Path) // DeleteAbandonedFiles removes what is left.
 }
 
 // Commit renames staged to storageName and makes the new name durable.
@@ -91,32 +95,66 @@ func (d *Directory) Open(storageName string) (*os.File, error) {
 	return os.Open(path) //nolint:gosec // resolvePath accepts only a UUID.
 }
 
-// Delete removes a stored file. A missing file is not an error.
+// Delete removes a stored file and its pending marker. A missing file is not an error.
 func (d *Directory) Delete(storageName string) error {
 	path, err := d.resolvePath(storageName)
 	if err != nil {
 		return err
 	}
-	return ignoreNotExist(os.Remove(path))
+	if err := ignoreNotExist(os.Remove(path)); err != nil {
+		return err
+	}
+	return d.ClearPending(storageName)
 }
 
-// DeleteStagedFiles removes temporary files last written before cutoff, which a crash leaves behind.
-func (d *Directory) DeleteStagedFiles(cutoff time.Time) error {
-	directory := filepath.Join(d.root, stagingDirectoryName)
-	entries, err := os.ReadDir(directory)
+// MarkPending records that the row of storageName is about to be inserted or deleted, so a crash
+// could leave the file without one. Only a marked file can be deleted for lacking a row; a server
+// that is started on the wrong database therefore deletes no submitted file.
+func (d *Directory) MarkPending(storageName string) error {
+	return os.WriteFile(d.getMarkerPath(storageName), nil, 0o600)
+}
+
+// ClearPending reverses MarkPending.
+func (d *Directory) ClearPending(storageName string) error {
+	return ignoreNotExist(os.Remove(d.getMarkerPath(storageName)))
+}
+
+// DeleteAbandonedFiles removes what a crash before cutoff has left: temporary files, and pending
+// files for which hasRow is false.
+func (d *Directory) DeleteAbandonedFiles(cutoff time.Time, hasRow func(storageName string) (bool, error)) error {
+	entries, err := os.ReadDir(filepath.Join(d.root, stagingDirectoryName))
 	if err != nil {
 		return err
 	}
 	for _, entry := range entries {
 		info, err := entry.Info()
 		if err == nil && info.ModTime().Before(cutoff) {
-			err = os.Remove(filepath.Join(directory, entry.Name()))
+			err = d.deleteStagingEntry(entry.Name(), hasRow)
 		}
 		if err := ignoreNotExist(err); err != nil {
 			return err
 		}
 	}
 	return nil
+}
+
+func (d *Directory) deleteStagingEntry(name string, hasRow func(storageName string) (bool, error)) error {
+	storageName, isMarker := strings.CutPrefix(name, pendingMarkerPrefix)
+	if !isMarker {
+		return os.Remove(filepath.Join(d.root, stagingDirectoryName, name))
+	}
+	isInUse, err := hasRow(storageName)
+	if err != nil {
+		return err
+	}
+	if isInUse {
+		return d.ClearPending(storageName)
+	}
+	return d.Delete(storageName)
+}
+
+func (d *Directory) getMarkerPath(storageName string) string {
+	return filepath.Join(d.root, stagingDirectoryName, pendingMarkerPrefix+storageName)
 }
 
 // resolvePath spreads files over 256 subdirectories by the random last byte of the UUID storageName.

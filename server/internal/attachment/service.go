@@ -79,6 +79,9 @@ func (s *Service) saveUpload(ctx context.Context, caller auth.Caller, request *u
 		StorageName: store.NewID(),
 		CreatedAt:   s.now(),
 	}
+	if err := s.directory.MarkPending(candidate.StorageName); err != nil {
+		return store.Attachment{}, fmt.Errorf("mark file as pending: %w", err)
+	}
 	if err := s.directory.Commit(request.file, candidate.StorageName); err != nil {
 		return store.Attachment{}, fmt.Errorf("commit file: %w", err)
 	}
@@ -93,13 +96,16 @@ func (s *Service) saveUpload(ctx context.Context, caller auth.Caller, request *u
 		return err
 	})
 	if err != nil {
-		// The file stays: a failed commit may still have been applied.
+		// The file stays pending, because a failed commit may still have been applied.
 		return store.Attachment{}, fmt.Errorf("insert attachment: %w", err)
 	}
-	if stored.StorageName != candidate.StorageName {
-		if err := s.directory.Delete(candidate.StorageName); err != nil {
-			return store.Attachment{}, fmt.Errorf("delete duplicate file: %w", err)
-		}
+	if stored.StorageName == candidate.StorageName {
+		err = s.directory.ClearPending(candidate.StorageName)
+	} else {
+		err = s.directory.Delete(candidate.StorageName)
+	}
+	if err != nil {
+		return store.Attachment{}, fmt.Errorf("resolve pending file: %w", err)
 	}
 	if stored.UploaderID != caller.UserID || stored.SHA256 != candidate.SHA256 || stored.Kind != candidate.Kind {
 		return store.Attachment{}, errConflict
@@ -124,13 +130,17 @@ func (s *Service) Open(ctx context.Context, caller auth.Caller, id string) (stor
 	return attachment, file, err
 }
 
-// DeleteExpired deletes uploads that no submission has named within 30 days, and abandoned
-// temporary files.
+// DeleteExpired deletes uploads that no submission has named within 30 days, and the files
+// that a crash has left without a row.
 func (s *Service) DeleteExpired(ctx context.Context) error {
 	for {
 		var storageNames []string
 		err := s.store.Write(ctx, func(q *store.Queries) (err error) {
 			storageNames, err = q.DeleteUnreferencedAttachments(s.now().Add(-unreferencedLifetime), expiryBatchSize)
+			for _, storageName := range storageNames {
+				// An error is ignored, so that expiry can free a full disk.
+				_ = s.directory.MarkPending(storageName)
+			}
 			return err
 		})
 		if err != nil {
@@ -140,7 +150,8 @@ func (s *Service) DeleteExpired(ctx context.Context) error {
 			err = errors.Join(err, s.directory.Delete(storageName))
 		}
 		if err != nil || len(storageNames) < expiryBatchSize {
-			return errors.Join(err, s.directory.DeleteStagedFiles(s.now().Add(-stagedFileLifetime)))
+			hasRow := s.store.Read(ctx).HasAttachmentWithStorageName
+			return errors.Join(err, s.directory.DeleteAbandonedFiles(s.now().Add(-stagedFileLifetime), hasRow))
 		}
 	}
 }

@@ -18,6 +18,13 @@ func (q *Queries) GetAttachment(id string) (Attachment, error) {
 	return attachment, err
 }
 
+// HasAttachmentWithStorageName scans the table; only the clean-up after a crash calls it.
+func (q *Queries) HasAttachmentWithStorageName(storageName string) (bool, error) {
+	var rowCount int64
+	err := q.db.Model(&Attachment{}).Where("storage_name = ?", storageName).Count(&rowCount).Error
+	return rowCount > 0, err
+}
+
 // ListAttachments returns at most limit attachments whose id follows afterID, by id.
 func (q *Queries) ListAttachments(afterID string, limit int) ([]Attachment, error) {
 	var attachments []Attachment
