@@ -148,13 +148,13 @@ func (s *eventSocket) discardClientMessages() {
 	}
 }
 
+// sendEvent sends nothing to a session that has ended since the last heartbeat.
 func (s *eventSocket) sendEvent(event *notification.Event) error {
+	if _, err := s.authenticate(); err != nil {
+		return err
+	}
 	switch {
 	case event.Notification != nil:
-		// A notification holds a title, which an ended session must not receive.
-		if _, err := s.authenticate(); err != nil {
-			return err
-		}
 		return s.writeMessage(api.LiveEvent{
 			Type:         api.LiveEventTypeNotification,
 			InstanceID:   &event.InstanceID,

@@ -96,6 +96,18 @@ func TestRevokedSessionReceivesNoNotification(t *testing.T) {
 	assert.Equal(t, closeInvalidToken, closeCode)
 }
 
+func TestRevokedSessionReceivesNoInstanceID(t *testing.T) {
+	server := apitest.NewServer(t)
+	mira := server.AddUser(apitest.User{Name: "Mira"})
+	socket := mira.OpenSocket()
+	apitest.RequireStatus(t, mira.Post("/auth/revoke", nil), http.StatusNoContent)
+
+	server.Hub.Publish(notification.Change{InstanceID: "instance-1", UserIDs: []string{mira.UserID}})
+
+	events, _ := socket.ReadUntilClose()
+	assert.Empty(t, events)
+}
+
 func TestSocketClosesWhenItsTokenExpires(t *testing.T) {
 	server := apitest.NewServer(t, useFastHeartbeat)
 	socket := server.AddUser(apitest.User{Name: "Mira"}).OpenSocket()
