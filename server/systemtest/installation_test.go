@@ -59,6 +59,10 @@ func newInstallation(t *testing.T, configure ...func(*app.Options)) *installatio
 	return i
 }
 
+func (i *installation) configureMail(smtpURL string) {
+	i.environment = append(i.environment, "COUNTERSIGN_SMTP_URL="+smtpURL, "COUNTERSIGN_MAIL_FROM=countersign@example.com")
+}
+
 func (i *installation) startServer() *process {
 	i.t.Helper()
 	server := startProcess(i.t, i.environment)

@@ -82,7 +82,7 @@ func TestReplicasSendEachMailAndReminderOnce(t *testing.T) {
 	const taskCount = 10
 	i := newInstallation(t)
 	smtp := mailtest.StartServer(t)
-	i.environment = append(i.environment, "COUNTERSIGN_SMTP_URL="+smtp.URL, "COUNTERSIGN_MAIL_FROM=countersign@example.com")
+	i.configureMail(smtp.URL)
 	database := storetest.OpenWithOptions(t, store.Options{DataDir: i.Config.DataDirectory, DatabaseURL: i.Config.DatabaseURL})
 	pastEngine := engine.New(engine.Options{Store: database, Now: func() time.Time { return time.Now().Add(-48 * time.Hour) }})
 	for range taskCount {

@@ -2,6 +2,7 @@
 package mailtest
 
 import (
+	"crypto/tls"
 	"io"
 	"net"
 	"slices"
@@ -33,18 +34,30 @@ type Server struct {
 	envelopes []Envelope
 }
 
-// StartServer starts a server without TLS that stops when the test ends.
+// StartServer starts a server without TLS or authentication that stops when the test ends.
 func StartServer(t testing.TB) *Server {
+	t.Helper()
+	listener := listenOnLoopback(t)
+	server := &Server{URL: "smtp://" + listener.Addr().String() + "?tls=none"}
+	server.serve(t, listener, nil)
+	return server
+}
+
+func listenOnLoopback(t testing.TB) net.Listener {
 	t.Helper()
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)
-	server := &Server{URL: "smtp://" + listener.Addr().String() + "?tls=none"}
+	return listener
+}
+
+// serve offers STARTTLS and requires authentication if tlsConfig is set.
+func (s *Server) serve(t testing.TB, listener net.Listener, tlsConfig *tls.Config) {
 	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
-		return &session{server: server}, nil
+		return &session{server: s, isAuthorized: tlsConfig == nil}, nil
 	}))
+	smtpServer.TLSConfig = tlsConfig
 	go func() { _ = smtpServer.Serve(listener) }()
 	t.Cleanup(func() { _ = smtpServer.Close() })
-	return server
 }
 
 // ListEnvelopes returns the messages received so far.
@@ -55,11 +68,15 @@ func (s *Server) ListEnvelopes() []Envelope {
 }
 
 type session struct {
-	server     *Server
-	recipients []string
+	server       *Server
+	isAuthorized bool
+	recipients   []string
 }
 
 func (s *session) Mail(string, *smtp.MailOptions) error {
+	if !s.isAuthorized {
+		return smtp.ErrAuthRequired
+	}
 	if s.server.IsUnavailable.Load() {
 		return &smtp.SMTPError{Code: 451, EnhancedCode: smtp.EnhancedCode{4, 3, 0}, Message: "Try again later"}
 	}
