@@ -79,7 +79,8 @@ func (a *App) buildOutbox() (*delivery.Outbox, error) {
 	return delivery.NewOutbox(a.Store, a.Now, a.Logger,
 		delivery.NotificationMail{Store: a.Store, Engine: a.Engine, Composer: composer, Sender: sender},
 		delivery.Webhooks{Store: a.Store, Engine: a.Engine, Client: webhookClient},
-		delivery.PasswordMail{Store: a.Store, Auth: a.Auth, Composer: composer, Sender: sender},
+		delivery.PasswordMail{IsInvitation: true, Store: a.Store, Auth: a.Auth, Composer: composer, Sender: sender},
+		delivery.PasswordMail{IsInvitation: false, Store: a.Store, Auth: a.Auth, Composer: composer, Sender: sender},
 	), nil
 }
 

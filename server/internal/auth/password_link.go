@@ -34,7 +34,6 @@ type PasswordLink struct {
 	Email        string
 	DisplayName  string
 	IsInvitation bool
-	IsMailed     bool
 	ExpiresAt    time.Time
 }
 
@@ -44,7 +43,9 @@ func (s *Service) CreateInvitation(queries *store.Queries, user store.User) (Pas
 		return PasswordLink{}, err
 	}
 	now := s.getTime()
-	link := store.PasswordLink{ID: store.NewID(), UserID: user.ID, IsInvitation: true, CreatedAt: now, ExpiresAt: now.Add(invitationLifetime)}
+	link := store.PasswordLink{
+		ID: store.NewID(), UserID: user.ID, IsInvitation: true, MailPending: true, CreatedAt: now, ExpiresAt: now.Add(invitationLifetime),
+	}
 	return s.describeLink(link, user), queries.CreatePasswordLink(&link)
 }
 
@@ -94,11 +95,6 @@ func (s *Service) SetPassword(ctx context.Context, link PasswordLink, password s
 	})
 }
 
-// ListPendingPasswordLinkIDs returns the ids of up to limit valid links whose mail is not sent yet.
-func (s *Service) ListPendingPasswordLinkIDs(ctx context.Context, limit int) ([]string, error) {
-	return s.store.Read(ctx).ListUnmailedPasswordLinkIDs(limit, s.getTime())
-}
-
 // GetPasswordLink returns the link with the given id, or store.ErrNotFound if it is no longer valid.
 func (s *Service) GetPasswordLink(ctx context.Context, id string) (PasswordLink, error) {
 	queries := s.store.Read(ctx)
@@ -108,11 +104,6 @@ func (s *Service) GetPasswordLink(ctx context.Context, id string) (PasswordLink,
 	}
 	user, err := queries.GetUser(link.UserID)
 	return s.describeLink(link, user), err
-}
-
-// MarkPasswordLinkMailed records that the mail of a link was sent.
-func (s *Service) MarkPasswordLinkMailed(ctx context.Context, id string) error {
-	return s.store.Write(ctx, func(queries *store.Queries) error { return queries.MarkPasswordLinkMailed(id) })
 }
 
 func (s *Service) createResetLink(queries *store.Queries, email string) error {
@@ -127,7 +118,9 @@ func (s *Service) createResetLink(queries *store.Queries, email string) error {
 	if hasRecentLink, err := queries.HasResetLinkSince(user.ID, now.Add(-minResetInterval)); err != nil || hasRecentLink {
 		return err
 	}
-	return queries.CreatePasswordLink(&store.PasswordLink{ID: store.NewID(), UserID: user.ID, CreatedAt: now, ExpiresAt: now.Add(resetLinkLifetime)})
+	return queries.CreatePasswordLink(&store.PasswordLink{
+		ID: store.NewID(), UserID: user.ID, MailPending: true, CreatedAt: now, ExpiresAt: now.Add(resetLinkLifetime),
+	})
 }
 
 // deriveLinkToken lets a mail job rebuild a link later, although no secret is in the database or the job queue.
@@ -143,7 +136,6 @@ func (s *Service) describeLink(link store.PasswordLink, user store.User) Passwor
 		Email:        user.Email,
 		DisplayName:  user.DisplayName,
 		IsInvitation: link.IsInvitation,
-		IsMailed:     link.IsMailed,
 		ExpiresAt:    link.ExpiresAt,
 	}
 }

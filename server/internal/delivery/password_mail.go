@@ -11,37 +11,48 @@ import (
 	"countersign/internal/store"
 )
 
-// PasswordMail is the channel of invitation and password reset links.
+// PasswordMail is the channel of invitations or of password reset links. Each has its own queue, so
+// a reset link does not expire behind the invitations of a whole organization.
 type PasswordMail struct {
-	Store    *store.Store
-	Auth     *auth.Service
-	Composer mail.Composer
+	IsInvitation bool
+	Store        *store.Store
+	Auth         *auth.Service
+	Composer     mail.Composer
 	// Sender is nil if mail is not configured.
 	Sender mail.Sender
 }
 
 // GetKind implements Channel.
-func (PasswordMail) GetKind() store.DeliveryKind { return store.DeliveryPasswordMail }
+func (c PasswordMail) GetKind() store.DeliveryKind {
+	if c.IsInvitation {
+		return store.DeliveryInvitationMail
+	}
+	return store.DeliveryPasswordResetMail
+}
 
-// CollectDeliveries implements Channel. A link stays pending until it is sent, so there is never a
-// further batch.
+// CollectDeliveries implements Channel. Without a Sender a link stays pending, and is sent if mail
+// is configured before it expires.
 func (c PasswordMail) CollectDeliveries(ctx context.Context, now time.Time) (bool, error) {
 	if c.Sender == nil {
 		return false, nil
 	}
-	ids, err := c.Auth.ListPendingPasswordLinkIDs(ctx, batchSize)
+	ids, err := c.Store.Read(ctx).ListPendingPasswordLinkIDs(c.IsInvitation, now, batchSize)
 	if err != nil || len(ids) == 0 {
 		return false, err
 	}
-	return false, c.Store.Write(ctx, func(q *store.Queries) error {
-		return q.CreateDeliveries(buildDeliveries(c.GetKind(), ids, now))
+	return len(ids) == batchSize, c.Store.Write(ctx, func(q *store.Queries) error {
+		claimedIDs, err := q.ClaimPasswordLinkMail(ids)
+		if err != nil {
+			return err
+		}
+		return q.CreateDeliveries(buildDeliveries(c.GetKind(), claimedIDs, now))
 	})
 }
 
 // Send implements Channel.
 func (c PasswordMail) Send(ctx context.Context, delivery store.Delivery, _ time.Time) error {
 	link, err := c.Auth.GetPasswordLink(ctx, delivery.SourceID)
-	if c.Sender == nil || errors.Is(err, store.ErrNotFound) || link.IsMailed {
+	if c.Sender == nil || errors.Is(err, store.ErrNotFound) {
 		return nil
 	}
 	if err != nil {
@@ -55,12 +66,7 @@ func (c PasswordMail) Send(ctx context.Context, delivery store.Delivery, _ time.
 	if err != nil {
 		return err
 	}
-	err = sendMessage(ctx, c.Sender, message)
-	if err != nil && !errors.Is(err, errUndeliverable) {
-		return err
-	}
-	// An undeliverable link is marked too, or it would be collected again.
-	return errors.Join(err, c.Auth.MarkPasswordLinkMailed(context.WithoutCancel(ctx), link.ID))
+	return sendMessage(ctx, c.Sender, message)
 }
 
 func sendMessage(ctx context.Context, sender mail.Sender, message mail.Message) error {

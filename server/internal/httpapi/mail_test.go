@@ -3,6 +3,7 @@ package httpapi_test
 import (
 	"context"
 	"errors"
+	"fmt"
 	"net/http"
 	"net/url"
 	"regexp"
@@ -230,4 +231,53 @@ func TestInvitationToAnUnknownMailboxIsNotRetried(t *testing.T) {
 	o.runDeliveries()
 
 	assert.Equal(t, []string{"Your invitation to Harbor Logistics"}, sender.listSubjects(o.otto))
+}
+
+// inviteNewUsers issues invitations to userCount new users.
+func (o *organization) inviteNewUsers(userCount int) {
+	o.t.Helper()
+	users := make([]store.User, userCount)
+	emails := make([]string, userCount)
+	for index := range users {
+		emails[index] = fmt.Sprintf("user%d@example.com", index)
+		users[index] = store.User{ID: store.NewID(), Email: emails[index], DisplayName: "New user"}
+	}
+	require.NoError(o.t, o.Store.Write(o.t.Context(), func(q *store.Queries) error { return q.CreateUsers(users) }))
+	_, err := o.Users.Invite(o.t.Context(), emails)
+	require.NoError(o.t, err)
+}
+
+func TestFailingInvitationsDoNotBlockLaterOnes(t *testing.T) {
+	const moreThanOneBatch = 501
+	o, sender := newMailingOrganization(t)
+	sender.err = errors.New("mailbox full")
+	o.inviteNewUsers(moreThanOneBatch)
+
+	o.runDeliveries()
+	o.runDeliveries()
+
+	assert.Len(t, sender.messages, moreThanOneBatch)
+}
+
+func TestPasswordResetDoesNotWaitBehindInvitations(t *testing.T) {
+	o, _ := newMailingOrganization(t)
+	o.inviteNewUsers(3)
+	require.NoError(t, o.Auth.RequestPasswordReset(t.Context(), o.mira.Email, "127.0.0.1"))
+
+	require.NoError(t, o.Outbox.CollectDeliveries(t.Context()))
+
+	assert.EqualValues(t, 1, o.countDeliveries(store.DeliveryPasswordResetMail))
+}
+
+func TestAbandonedInvitationIsNotCollectedAgain(t *testing.T) {
+	o, sender := newMailingOrganization(t)
+	sender.err = errors.New("connection refused")
+	o.inviteNewUsers(1)
+
+	for range 155 {
+		o.runDeliveries()
+		o.AdvanceClock(30 * time.Minute)
+	}
+
+	assert.Len(t, sender.messages, 150)
 }

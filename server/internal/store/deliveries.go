@@ -9,11 +9,12 @@ import (
 // DeliveryKind says what a delivery sends, and so what its SourceID names.
 type DeliveryKind string
 
-// The kinds of delivery. SourceID is a notification, a password link and an instance event, in that order.
+// The kinds of delivery. SourceID is a notification, a password link or an instance event.
 const (
-	DeliveryNotificationMail DeliveryKind = "notification_mail"
-	DeliveryPasswordMail     DeliveryKind = "password_mail"
-	DeliveryWebhook          DeliveryKind = "webhook"
+	DeliveryNotificationMail  DeliveryKind = "notification_mail"
+	DeliveryInvitationMail    DeliveryKind = "invitation_mail"
+	DeliveryPasswordResetMail DeliveryKind = "password_reset_mail"
+	DeliveryWebhook           DeliveryKind = "webhook"
 )
 
 // Delivery is a row of deliveries: a mail or webhook that has not been sent yet.

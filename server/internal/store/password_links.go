@@ -7,7 +7,7 @@ type PasswordLink struct {
 	ID           string
 	UserID       string
 	IsInvitation bool
-	IsMailed     bool
+	MailPending  bool
 	CreatedAt    time.Time
 	ExpiresAt    time.Time
 }
@@ -32,17 +32,21 @@ func (q *Queries) HasResetLinkSince(userID string, since time.Time) (bool, error
 	return count > 0, err
 }
 
-// ListUnmailedPasswordLinkIDs returns the ids of up to limit unexpired links, those that expire first.
-func (q *Queries) ListUnmailedPasswordLinkIDs(limit int, now time.Time) ([]string, error) {
+// ListPendingPasswordLinkIDs returns at most limit invitations, or reset links, that have
+// MailPending and are valid at now.
+func (q *Queries) ListPendingPasswordLinkIDs(isInvitation bool, now time.Time, limit int) ([]string, error) {
 	var ids []string
-	err := q.db.Model(&PasswordLink{}).Where("is_mailed = ? AND expires_at > ?", false, now).
+	err := q.db.Model(&PasswordLink{}).Where("mail_pending AND is_invitation = ? AND expires_at > ?", isInvitation, now).
 		Order("expires_at").Limit(limit).Pluck("id", &ids).Error
 	return ids, err
 }
 
-// MarkPasswordLinkMailed records that the mail of a link was sent.
-func (q *Queries) MarkPasswordLinkMailed(id string) error {
-	return q.db.Exec("UPDATE password_links SET is_mailed = ? WHERE id = ?", true, id).Error
+// ClaimPasswordLinkMail clears MailPending and returns those of ids that still had it.
+func (q *Queries) ClaimPasswordLinkMail(ids []string) ([]string, error) {
+	var claimedIDs []string
+	err := q.db.Raw("UPDATE password_links SET mail_pending = FALSE WHERE mail_pending AND id IN ? RETURNING id", ids).
+		Scan(&claimedIDs).Error
+	return claimedIDs, err
 }
 
 // DeletePasswordLink deletes a link. Of concurrent callers one succeeds and the others get ErrNotFound.

@@ -115,7 +115,7 @@ func TestInviteIssuesNoLinkIfOneUserIsDisabled(t *testing.T) {
 	_, err = users.Invite(t.Context(), []string{"mira@example.com", "zoe@example.com"})
 
 	assert.ErrorContains(t, err, "zoe@example.com is disabled")
-	pendingIDs, err := users.Auth.ListPendingPasswordLinkIDs(t.Context(), 10)
+	pendingIDs, err := users.Store.Read(t.Context()).ListPendingPasswordLinkIDs(true, users.Now(), 10)
 	require.NoError(t, err)
 	assert.Empty(t, pendingIDs)
 }

@@ -31,12 +31,12 @@ CREATE TABLE password_links (
     id            TEXT COLLATE "C" NOT NULL PRIMARY KEY,
     user_id       TEXT COLLATE "C" NOT NULL REFERENCES users (id),
     is_invitation BOOLEAN NOT NULL,
-    is_mailed     BOOLEAN NOT NULL,
+    mail_pending  BOOLEAN NOT NULL,
     created_at    TIMESTAMPTZ NOT NULL,
     expires_at    TIMESTAMPTZ NOT NULL
 );
 CREATE INDEX password_links_by_user ON password_links (user_id);
-CREATE INDEX password_links_by_delivery ON password_links (is_mailed, expires_at);
+CREATE INDEX password_links_with_pending_mail ON password_links (is_invitation, expires_at) WHERE mail_pending;
 
 CREATE TABLE rate_limit_attempts (
     id           TEXT COLLATE "C" NOT NULL PRIMARY KEY,

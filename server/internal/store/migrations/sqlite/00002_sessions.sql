@@ -31,12 +31,12 @@ CREATE TABLE password_links (
     id            TEXT NOT NULL PRIMARY KEY,
     user_id       TEXT NOT NULL REFERENCES users (id),
     is_invitation BOOLEAN NOT NULL,
-    is_mailed     BOOLEAN NOT NULL,
+    mail_pending  BOOLEAN NOT NULL,
     created_at    TIMESTAMP NOT NULL,
     expires_at    TIMESTAMP NOT NULL
 );
 CREATE INDEX password_links_by_user ON password_links (user_id);
-CREATE INDEX password_links_by_delivery ON password_links (is_mailed, expires_at);
+CREATE INDEX password_links_with_pending_mail ON password_links (is_invitation, expires_at) WHERE mail_pending;
 
 CREATE TABLE rate_limit_attempts (
     id           TEXT NOT NULL PRIMARY KEY,
