@@ -85,10 +85,11 @@ func (a *App) buildServices() error {
 	})
 	a.Hub = notification.NewHub()
 	a.Engine = engine.New(engine.Options{
-		Store:    a.Store,
-		Now:      a.Now,
-		Reauth:   a.Auth,
-		Listener: a.publishChange,
+		Store:       a.Store,
+		Now:         a.Now,
+		Reauth:      a.Auth,
+		Listener:    a.publishChange,
+		EmitsEvents: len(a.Config.WebhookURLs) > 0,
 	})
 	a.Feed = notification.NewFeed(a.Store, a.Now)
 	a.Reports = report.NewService(a.Store, a.Engine)

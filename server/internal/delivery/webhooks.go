@@ -114,19 +114,19 @@ func (c Webhooks) encodePayload(ctx context.Context, event store.InstanceEvent) 
 		return nil, err
 	}
 	var values workflow.Values
-	if err := json.Unmarshal([]byte(instance.FieldValues), &values); err != nil {
+	if err := json.Unmarshal([]byte(event.FieldValues), &values); err != nil {
 		return nil, err
 	}
 	return json.Marshal(webhookPayload{Type: event.Type, Timestamp: event.CreatedAt, Data: webhookInstance{
 		InstanceID:     instance.ID,
 		DefinitionID:   instance.DefinitionID,
 		Signature:      instance.Signature,
-		Title:          instance.Title,
-		Status:         instance.Status,
-		StepID:         instance.StepID,
+		Title:          event.Title,
+		Status:         event.Status,
+		StepID:         event.StepID,
 		InitiatorEmail: initiator.Email,
 		StartedAt:      instance.StartedAt,
-		EndedAt:        instance.EndedAt,
+		EndedAt:        event.EndedAt,
 		// A receiver belongs to no group, so this removes every viewGroups value.
 		Values: version.FilterValues(nil, values),
 	}})

@@ -38,6 +38,8 @@ type Options struct {
 	Reauth ReauthVerifier
 	// Listener, if set, is called after each commit. It must not block.
 	Listener func(Change)
+	// EmitsEvents stores an InstanceEvent with each transition. Only webhooks read them.
+	EmitsEvents bool
 }
 
 // Engine is safe for concurrent use, also by several processes on one database.

@@ -109,9 +109,6 @@ func (tx *transaction) startInstance(submission Submission, confirmedBy string) 
 		return err
 	}
 	tx.instance.Signature = fmt.Sprintf("%s/%d/%04d", tx.version.SignaturePrefix, tx.now.Year(), number)
-	if err := tx.emitEvent(store.EventInstanceStarted); err != nil {
-		return err
-	}
 	answer.entry.Kind = store.EntryStarted
 	return tx.followPath(answer)
 }

@@ -183,7 +183,12 @@ func (tx *transaction) recordEntry(entry store.HistoryEntry) error {
 }
 
 func (tx *transaction) emitEvent(eventType store.InstanceEventType) error {
+	if !tx.engine.options.EmitsEvents {
+		return nil
+	}
 	return tx.q.CreateInstanceEvent(&store.InstanceEvent{
 		ID: store.NewID(), InstanceID: tx.instance.ID, Type: eventType, CreatedAt: tx.now,
+		Title: tx.instance.Title, Status: tx.instance.Status, StepID: tx.instance.StepID,
+		EndedAt: tx.instance.EndedAt, FieldValues: tx.instance.FieldValues,
 	})
 }

@@ -57,6 +57,11 @@ func (tx *transaction) recordAnswer(answer *answer) (err error) {
 	if err := tx.recordEntry(answer.entry); err != nil {
 		return err
 	}
+	if answer.entry.Kind == store.EntryStarted {
+		if err := tx.emitEvent(store.EventInstanceStarted); err != nil {
+			return err
+		}
+	}
 	if answer.hasChangedCodes {
 		if err := tx.q.SetInstanceCodes(tx.instance.ID, tx.version.ListScannedValues(tx.values)); err != nil {
 			return err

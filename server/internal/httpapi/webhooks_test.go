@@ -110,9 +110,26 @@ func TestNoEventAccumulatesWithoutAnEndpoint(t *testing.T) {
 	o := newOrganization(t)
 	o.startPurchase()
 
-	o.runDeliveries()
-
 	events, err := o.Store.Read(t.Context()).ListInstanceEvents(1)
 	require.NoError(t, err)
 	assert.Empty(t, events)
+}
+
+func TestWebhookDescribesTheInstanceAtTheTimeOfItsEvent(t *testing.T) {
+	type instance struct {
+		Status  string
+		StepID  string
+		EndedAt *time.Time
+		Values  struct{ OrderNumber string }
+	}
+	receiver := startWebhookReceiver(t, 0)
+	o := newOrganization(t, receiver.configure)
+	instanceID := o.answerTask(o.mira, o.startPurchase(), "approve").InstanceID
+	o.answerTask(o.ben, o.findTask(o.ben, instanceID), "ordered", object{"values": object{"orderNumber": "PO-00001"}})
+
+	o.runDeliveries()
+
+	var payload struct{ Data instance }
+	require.NoError(t, json.Unmarshal([]byte(receiver.listRequests()[0].body), &payload))
+	assert.Equal(t, instance{Status: "Active", StepID: "manager-approval"}, payload.Data)
 }

@@ -45,6 +45,13 @@ type InstanceEvent struct {
 	InstanceID string
 	Type       InstanceEventType
 	CreatedAt  time.Time
+
+	// These are the instance's columns at the time of the event.
+	Title       string
+	Status      string
+	StepID      string
+	EndedAt     *time.Time
+	FieldValues string
 }
 
 // CreateNotifications inserts notifications.

@@ -171,8 +171,13 @@ CREATE INDEX notifications_by_user ON notifications (user_id, id);
 
 -- The outbox of webhooks. A job deletes each row once it has fanned it out.
 CREATE TABLE instance_events (
-    id          TEXT COLLATE "C" NOT NULL PRIMARY KEY,
-    instance_id TEXT COLLATE "C" NOT NULL,
-    type        TEXT NOT NULL,
-    created_at  TIMESTAMPTZ NOT NULL
+    id           TEXT COLLATE "C" NOT NULL PRIMARY KEY,
+    instance_id  TEXT COLLATE "C" NOT NULL,
+    type         TEXT NOT NULL,
+    created_at   TIMESTAMPTZ NOT NULL,
+    title        TEXT NOT NULL,
+    status       TEXT NOT NULL,
+    step_id      TEXT NOT NULL,
+    ended_at     TIMESTAMPTZ,
+    field_values TEXT NOT NULL
 );

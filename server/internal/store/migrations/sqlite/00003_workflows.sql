@@ -171,8 +171,13 @@ CREATE INDEX notifications_by_user ON notifications (user_id, id);
 
 -- The outbox of webhooks. A job deletes each row once it has fanned it out.
 CREATE TABLE instance_events (
-    id          TEXT NOT NULL PRIMARY KEY,
-    instance_id TEXT NOT NULL,
-    type        TEXT NOT NULL,
-    created_at  TIMESTAMP NOT NULL
-) WITHOUT ROWID;
+    id           TEXT NOT NULL PRIMARY KEY,
+    instance_id  TEXT NOT NULL,
+    type         TEXT NOT NULL,
+    created_at   TIMESTAMP NOT NULL,
+    title        TEXT NOT NULL,
+    status       TEXT NOT NULL,
+    step_id      TEXT NOT NULL,
+    ended_at     TIMESTAMP,
+    field_values TEXT NOT NULL
+);
