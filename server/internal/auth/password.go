@@ -4,7 +4,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"strings"
 	"unicode/utf8"
 
 	"golang.org/x/crypto/bcrypt"
@@ -65,7 +64,7 @@ func (s *Service) HasPassword(ctx context.Context, caller Caller) (bool, error) 
 // HashPassword checks a new password against the length rules and returns its bcrypt hash.
 func (s *Service) HashPassword(password string) (string, error) {
 	switch {
-	case !utf8.ValidString(password) || strings.ContainsRune(password, 0):
+	case !store.IsStorableText(password):
 		return "", newFieldError("newPassword", "The password contains characters that cannot be typed.")
 	case utf8.RuneCountInString(password) < MinPasswordLength:
 		return "", newFieldError("newPassword", fmt.Sprintf("Use a password of at least %d characters.", MinPasswordLength))

@@ -57,11 +57,6 @@ func (e *Engine) runCommand(
 	return record, err
 }
 
-// isStorableText reports whether both databases accept text.
-func isStorableText(text string) bool {
-	return utf8.ValidString(text) && !strings.ContainsRune(text, 0)
-}
-
 // validateComment returns the message for an invalid comment, note or reason, or "".
 func validateComment(text string, isRequired bool) string {
 	switch {
@@ -69,7 +64,7 @@ func validateComment(text string, isRequired bool) string {
 		return "Add a comment"
 	case utf8.RuneCountInString(text) > maxCommentLength:
 		return fmt.Sprintf("Use at most %d characters", maxCommentLength)
-	case !isStorableText(text):
+	case !store.IsStorableText(text):
 		return "Remove the characters that are not text"
 	}
 	return ""

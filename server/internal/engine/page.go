@@ -51,7 +51,7 @@ func decodeCursor(cursor string) (store.Position, error) {
 	microseconds, parseErr := strconv.ParseInt(timeText, 10, 64)
 	position := store.Position{Time: time.UnixMicro(microseconds).UTC(), ID: id}
 	isInRange := !position.Time.Before(time.Time{}) && !position.Time.After(store.NoDueDate)
-	if decodeErr != nil || parseErr != nil || !isInRange || id == "" || !isStorableText(id) {
+	if decodeErr != nil || parseErr != nil || !isInRange || id == "" || !store.IsStorableText(id) {
 		return store.Position{}, errInvalidCursor
 	}
 	return position, nil

@@ -16,6 +16,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"countersign/internal/problem"
+	"countersign/internal/store"
 )
 
 const (
@@ -60,7 +61,7 @@ func validateParameters(c *gin.Context, parameters openapi3.Parameters) error {
 	if err != nil {
 		return err
 	}
-	if !isValidText(c.Request.URL.Path) || !hasValidText(query) {
+	if !store.IsStorableText(c.Request.URL.Path) || !hasValidText(query) {
 		return errInvalidText
 	}
 	// An empty parameter, as in "?status=", means the same as an absent one.
@@ -147,15 +148,10 @@ func describeParameterError(name string, err error) error {
 	return problem.Newf(problem.CodeMalformedRequest, "Invalid parameter %s: the value has the wrong type.", name)
 }
 
-// isValidText reports whether both databases can store text. PostgreSQL refuses NUL.
-func isValidText(text string) bool {
-	return utf8.ValidString(text) && !strings.ContainsRune(text, 0)
-}
-
 func hasValidText(form url.Values) bool {
 	for _, values := range form {
 		for _, value := range values {
-			if !isValidText(value) {
+			if !store.IsStorableText(value) {
 				return false
 			}
 		}

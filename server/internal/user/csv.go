@@ -7,11 +7,12 @@ import (
 	"io"
 	"slices"
 	"strings"
-	"unicode/utf8"
 
 	"golang.org/x/text/encoding/unicode"
 	"golang.org/x/text/transform"
 	"golang.org/x/text/unicode/norm"
+
+	"countersign/internal/store"
 )
 
 const (
@@ -111,7 +112,7 @@ func readText(source io.Reader) (string, error) {
 	lineNumber := 0
 	for line := range strings.Lines(text) {
 		lineNumber++
-		if !utf8.ValidString(line) || strings.ContainsRune(line, 0) {
+		if !store.IsStorableText(line) {
 			return "", RowErrors{{lineNumber, `text is not UTF-8; save the file as "CSV UTF-8"`}}
 		}
 		if len(line) > maxLineBytes {
