@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Dimensions, Text, TextInput } from 'react-native';
+import { Dimensions, StyleSheet, Text, TextInput } from 'react-native';
 
 import { ListDetailLayout } from './ListDetailLayout';
 
@@ -51,6 +51,14 @@ describe('ListDetailLayout', () => {
 
     expect(screen.queryByText('List')).toBeNull();
     expect(screen.getByLabelText('Comment')).toBeVisible();
+  });
+
+  it('keeps a covered list in the layout', () => {
+    renderLayout({ width: 820, hasSelection: true });
+
+    const coveredList = screen.UNSAFE_getByProps({ 'aria-hidden': true });
+
+    expect(StyleSheet.flatten(coveredList.props.style).display).toBeUndefined();
   });
 
   it('keeps the state of the detail across resizes', () => {

@@ -30,10 +30,13 @@ export function ListDetailLayout({ children, detail, placeholder, onCloseDetail 
 
   return (
     <View className="flex-1 flex-row">
+      {/* A covered list keeps its layout: FlashList stays blank after it measures rows of height 0. */}
       <View
+        aria-hidden={isListCovered}
         className={isSplit ? 'w-2/5 border-r border-border' : 'flex-1'}
         style={{
-          display: isListCovered ? 'none' : 'flex',
+          opacity: isListCovered ? 0 : 1,
+          pointerEvents: isListCovered ? 'none' : 'auto',
           maxWidth: isSplit ? tokens.layout.listPaneWidth : '100%',
         }}
       >
@@ -42,7 +45,9 @@ export function ListDetailLayout({ children, detail, placeholder, onCloseDetail 
         </SafeAreaInsetsContext>
       </View>
       {(isSplit || isListCovered) && (
-        <View className="flex-1">{detail || <ScreenFrame>{placeholder}</ScreenFrame>}</View>
+        <View className={isListCovered ? 'absolute inset-0' : 'flex-1'}>
+          {detail || <ScreenFrame>{placeholder}</ScreenFrame>}
+        </View>
       )}
     </View>
   );
