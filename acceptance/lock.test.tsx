@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
+import { Modal, Platform } from 'react-native';
 
 import type { PromptOutcome } from '../dev/fakes/createFakeBiometrics';
 import type { FakeServices } from '../dev/fakes/createFakeServices';
@@ -133,4 +134,23 @@ test('the app switcher shows a cover', async () => {
 
   expect(screen.getByTestId('privacy-cover')).toBeOnTheScreen();
   expect(device.screenPrivacy.isProtected()).toBe(true);
+});
+
+test('the app switcher shows a cover over an open sheet too', async () => {
+  const { device } = await launchWithLock();
+  await pressButton(/^Switch connection, current/);
+  await screen.findByText('Manage connections');
+
+  await act(async () => device.lifecycle.setState('inactive'));
+
+  expect(within(screen.UNSAFE_getByType(Modal)).getByTestId('privacy-cover')).toBeOnTheScreen();
+});
+
+test('only on Android the lock has a window of its own, which takes the keyboard focus', async () => {
+  const { device } = await launchWithLock();
+
+  await restartApp(device, 'cancelled');
+
+  await screen.findByText(LOCK_MESSAGE);
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(Platform.OS === 'android' ? 1 : 0);
 });

@@ -1,6 +1,7 @@
 import { useEffect, type PropsWithChildren } from 'react';
 import { Modal } from 'react-native';
 
+import { PrivacyCover } from '../PrivacyCover';
 import { useSheetPresentation } from '../sheet/SheetStack';
 
 interface FullScreenModalProps extends PropsWithChildren {
@@ -28,6 +29,7 @@ export function FullScreenModal({ isVisible, label, onClose, children }: FullScr
       onRequestClose={onClose}
     >
       {children}
+      <PrivacyCover />
     </Modal>
   );
 }

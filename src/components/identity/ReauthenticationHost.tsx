@@ -57,12 +57,7 @@ function ReauthenticationSheet({ connection, confirmation }: ReauthenticationShe
       if (status === 'cancelled') return;
       if (status !== 'passed') throw new DisplayableError(BIOMETRIC_FAILURE_MESSAGES[status]);
     }
-    try {
-      finishConfirmation(await confirmWithKey(connection, submissionIds, getReleasedKey() || ''));
-    } catch (cause) {
-      setIsVisible(true);
-      throw cause;
-    }
+    finishConfirmation(await confirmWithKey(connection, submissionIds, getReleasedKey() || ''));
   }
 
   async function confirmBySignIn() {
@@ -72,7 +67,13 @@ function ReauthenticationSheet({ connection, confirmation }: ReauthenticationShe
   }
 
   const tradeReleasedKey = useEffectEvent(() => {
-    if (getReleasedKey()) void runAction(confirmByBiometric);
+    if (!getReleasedKey()) return;
+    void runAction(() =>
+      confirmByBiometric().catch((cause: unknown) => {
+        setIsVisible(true);
+        throw cause;
+      }),
+    );
   });
   useEffect(() => tradeReleasedKey(), []);
   useEffect(() => () => resolve(null), [resolve]);

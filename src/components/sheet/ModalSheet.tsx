@@ -10,6 +10,7 @@ import type { IconName } from '../AppIcon';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { IconTile } from '../IconTile';
+import { PrivacyCover } from '../PrivacyCover';
 import { SheetStack, useSheetPresentation } from './SheetStack';
 
 const ANIMATION_DURATION_MS = 200;
@@ -80,6 +81,7 @@ export function ModalSheet({ isVisible, onClosed, ...panelProps }: ModalSheetPro
       <SheetStack>
         <SheetPanel {...panelProps} />
       </SheetStack>
+      <PrivacyCover />
     </Modal>
   );
 }

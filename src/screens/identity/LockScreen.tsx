@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { BackHandler } from 'react-native';
 
 import { useBiometricSession, useBiometricSessionState } from '../../../context/BiometricSessionContext';
 import { useAppDispatch } from '../../../context/DataContext';
@@ -15,7 +14,6 @@ import { ActionErrorBanner } from '../../components/identity/ActionErrorBanner';
 import { useBiometricCapability } from '../../hooks/identity/useBiometricCapability';
 import { useCredentialChecks } from '../../hooks/identity/useCredentialChecks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useHardwareBackButton } from '../../hooks/useHardwareBackButton';
 import { useLifecycleState } from '../../hooks/useLifecycleState';
 import { BIOMETRIC_FAILURE_MESSAGES } from '../../lib/biometricMessages';
 import { type Connection, connectionActivated } from '../../store/app/connectionsSlice';
@@ -34,7 +32,6 @@ export function LockScreen({ connection }: { connection: Connection }) {
   const [checkStatus, setCheckStatus] = useState<BiometricCheckStatus>();
   const hasPromptedRef = useRef(false);
   const hasAttemptsLeft = rejectionCount < MAX_REJECTION_COUNT;
-  useHardwareBackButton(BackHandler.exitApp);
 
   function promptForUnlock() {
     void unlockAction.runAction(async () => {

@@ -1,16 +1,13 @@
 import { useState } from 'react';
 
-import { useAppSelector } from '../../../context/DataContext';
 import { useServices } from '../../../context/ServicesContext';
 import { ConfirmSheet, ListRow, ToggleSwitch } from '../../components';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useNotificationsSetting } from '../../hooks/useNotifications';
-import { selectConnections } from '../../store/app/connectionsSlice';
 
 export function NotificationsRow() {
   const { systemSettings } = useServices();
   const { isEnabled, setEnabled } = useNotificationsSetting();
-  const hasSeveralConnections = useAppSelector((state) => selectConnections(state).length > 1);
   const { runAction } = useAsyncAction();
   const [isPermissionRefused, setIsPermissionRefused] = useState(false);
 
@@ -28,7 +25,7 @@ export function NotificationsRow() {
     <>
       <ListRow
         title="Notifications"
-        subtitle={hasSeveralConnections ? 'For all your connections' : 'New tasks and reminders'}
+        subtitle="New tasks and reminders"
         icon="notifications-outline"
         trailing={
           <ToggleSwitch

@@ -126,7 +126,6 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
         <SectionHeading title="This connection" />
         <RowGroup>
           <BiometricUnlockRow connection={connection} />
-          <NotificationsRow />
           <ListRow
             title="Out of office"
             subtitle={describeAbsence(absenceSetting)}
@@ -147,6 +146,11 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
               onPress={() => navigation.navigate('Password')}
             />
           )}
+        </RowGroup>
+
+        <SectionHeading title="All connections" />
+        <RowGroup>
+          <NotificationsRow />
         </RowGroup>
 
         <SignOutButton connection={connection} />

@@ -65,6 +65,7 @@ it('reports the item as missing after an enrolment change', async () => {
 it.each([
   ['User canceled the operation.', 'cancelled'],
   ['Could not Authenticate the user: User canceled the authentication. Cancel', 'cancelled'],
+  ['Could not Authenticate the user: Unknown error (code: 5). Fingerprint operation canceled.', 'cancelled'],
   ['Could not Authenticate the user: Lockout. Too many attempts.', 'lockedOut'],
   ['Authentication failed. Provided passphrase/PIN is incorrect', 'failed'],
 ])('classifies the error %j as %s', async (message, status) => {

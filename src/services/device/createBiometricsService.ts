@@ -21,10 +21,13 @@ function buildItemOptions(authenticationPrompt?: string): SecureStore.SecureStor
   };
 }
 
+/** How expo-secure-store words Android's ERROR_CANCELED: the system closed the prompt. */
+const SYSTEM_CANCELLATION_MESSAGE = 'Unknown error (code: 5)';
+
 /** expo-secure-store distinguishes its prompt errors by message only. */
 function classifyRejection(error: unknown): BiometricRejection {
   const message = error instanceof Error ? error.message : '';
-  if (message.includes('User canceled')) return 'cancelled';
+  if (message.includes('User canceled') || message.includes(SYSTEM_CANCELLATION_MESSAGE)) return 'cancelled';
   return message.includes('Lockout') ? 'lockedOut' : 'failed';
 }
 

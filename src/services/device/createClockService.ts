@@ -1,5 +1,11 @@
+import { requireNativeModule } from 'expo';
+
 import type { ClockService } from '../ClockService';
 
+/**
+ * Uses `modules/continuous-clock`, because `Date.now()` follows the date setting and
+ * `performance.now()` pauses while the device sleeps.
+ */
 export function createClockService(): ClockService {
-  return { read: () => ({ wallMs: Date.now(), monotonicMs: performance.now() }) };
+  return requireNativeModule<ClockService>('ContinuousClock');
 }

@@ -52,6 +52,22 @@ it('leaves out the properties of a thrown object', async () => {
   expect(sentText).not.toMatch(SECRETS);
 });
 
+it('leaves out the text of a thrown string', async () => {
+  const { crashReports, readSentText } = startCrashReports(DSN);
+  crashReports.reportError('dented door');
+
+  const sentText = await readSentText();
+  expect(sentText).toContain('"exception"');
+  expect(sentText).not.toMatch(SECRETS);
+});
+
+it('names the kind and status of a network failure', async () => {
+  const { crashReports, readSentText } = startCrashReports(DSN);
+  crashReports.reportNetworkFailure({ connectionId: 'connection-a', kind: 'server', status: 503 });
+
+  expect(await readSentText()).toContain('"message":"Request failed: kind=server status=503"');
+});
+
 it('tags an error with the connection id only', async () => {
   const { crashReports, readSentText } = startCrashReports(DSN);
   crashReports.setConnectionId('connection-a');

@@ -3,6 +3,7 @@ import * as Sentry from '@sentry/react-native';
 import type { CrashReportService } from '../CrashReportService';
 
 const CONNECTION_TAG = 'connectionId';
+const NETWORK_FAILURE_PATTERN = /^Request failed: kind=\w+ status=\w+$/;
 
 type CrashReportOptions = Pick<Sentry.ReactNativeOptions, 'dsn' | 'transport' | 'enableNative'>;
 
@@ -34,7 +35,8 @@ function redactEvent(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
     dist: event.dist,
     environment: event.environment,
     debug_meta: event.debug_meta,
-    message: event.message,
+    // Sentry also puts a thrown string here.
+    message: event.message?.match(NETWORK_FAILURE_PATTERN)?.[0],
     exception: event.exception && { values: event.exception.values?.map(redactException) },
     tags: { [CONNECTION_TAG]: event.tags?.[CONNECTION_TAG] },
   };

@@ -1,11 +1,10 @@
-import { hasBackgroundTimeoutExpired } from '../../lib/backgroundTimeout';
 import { createEmitter, type Unsubscribe } from '../../lib/emitter';
 import type { AppServices } from '../../services/AppServices';
 import type { BiometricRejection } from '../../services/BiometricsService';
-import type { ClockReading } from '../../services/ClockService';
 import type { Connection } from '../app/connectionsSlice';
 
 export const MAX_REJECTION_COUNT = 3;
+const BACKGROUND_TIMEOUT_MS = 5 * 60 * 1000;
 
 /** Biometric keys by connection id: the content of the biometric-bound item. */
 type BiometricKeys = Record<string, string>;
@@ -145,19 +144,14 @@ export function createBiometricSession({
     },
 
     watchBackgroundTimeout(): Unsubscribe {
-      let leftAt: ClockReading | null = null;
+      let leftAtMs: number | null = null;
       return lifecycle.onChange((lifecycleState) => {
-        const now = clock.read();
-        if (leftAt) {
-          const elapsed = {
-            wallMs: now.wallMs - leftAt.wallMs,
-            monotonicMs: now.monotonicMs - leftAt.monotonicMs,
-          };
-          if (hasBackgroundTimeoutExpired(elapsed))
-            updateState({ releasedKeys: {}, unlockedIds: [], offer: null });
+        const nowMs = clock.getElapsedMs();
+        if (leftAtMs !== null && nowMs - leftAtMs > BACKGROUND_TIMEOUT_MS) {
+          updateState({ releasedKeys: {}, unlockedIds: [], offer: null });
         }
-        if (lifecycleState === 'background') leftAt ??= now;
-        if (lifecycleState === 'active') leftAt = null;
+        if (lifecycleState === 'background') leftAtMs ??= nowMs;
+        if (lifecycleState === 'active') leftAtMs = null;
       });
     },
   };
