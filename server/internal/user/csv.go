@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"regexp"
 	"slices"
 	"strings"
 
@@ -22,7 +23,11 @@ const (
 	maxErrorCount = 50
 )
 
-var lineBreakNormalizer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
+var (
+	lineBreakNormalizer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
+	// encoding/csv refuses padding between a closing quote and the end of its cell.
+	paddingAfterQuotePattern = regexp.MustCompile(`" +([,;|\t\n]|$)`)
+)
 
 // List is a parsed user list.
 type List struct {
@@ -119,7 +124,7 @@ func readText(source io.Reader) (string, error) {
 			return "", RowErrors{{lineNumber, fmt.Sprintf("row exceeds the limit of %d kB", maxLineBytes>>10)}}
 		}
 	}
-	return text, nil
+	return paddingAfterQuotePattern.ReplaceAllString(text, `"$1`), nil
 }
 
 func readRows(text string, columns header) (rows []Row, rowErrors RowErrors) {

@@ -34,6 +34,8 @@ var savedLists = map[string]string{
 		"7,\"Łukasik, Zoë\",Mira Okafor,mira@example.com,zoe@example.com,finance;staff,\n8,Mira Okafor,,,mira@example.com,,\n",
 	"padded cells": " Email , NAME ,groups, manager\n" +
 		" Zoe@Example.com\u00a0, \" Łukasik,  Zoë \", \"staff, finance, staff\", MIRA@example.com \nmira@example.com , Mira\u00a0Okafor , , \n",
+	"padded quoted cells": `"email" , "name" , "groups" , "manager" ` + "\n" +
+		`zoe@example.com , "Łukasik, Zoë"  , "staff,finance" , mira@example.com` + "\n" + `mira@example.com , "Mira Okafor" , "" , "" `,
 	"first and last name": "First name,Surname,Email,Groups,Reports to\n" +
 		"\"Łukasik,\",Zoë,zoe@example.com,staff|finance,mira@example.com\nMira,Okafor,mira@example.com,,\n",
 }
