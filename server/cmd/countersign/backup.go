@@ -22,7 +22,7 @@ func newBackupCommand() *cobra.Command {
 		Long: `Write the SQLite database, the attachments and the signing key to FILE, a new .tar.gz archive.
 The server may keep running. For PostgreSQL, use pg_dump as docs/deployment.md describes.`,
 		Example: "  countersign backup /var/backups/countersign/2027-03-01.tar.gz",
-		Args:    cobra.ExactArgs(1),
+		Args:    addUsageToError(cobra.ExactArgs(1)),
 		RunE:    runBackup,
 	}
 }
@@ -34,7 +34,7 @@ func newRestoreCommand() *cobra.Command {
 		Long: `Extract the archive FILE into COUNTERSIGN_DATA_DIR, which must be empty or absent,
 and check every attachment against its hash.`,
 		Example: "  COUNTERSIGN_DATA_DIR=/var/lib/countersign countersign restore 2027-03-01.tar.gz",
-		Args:    cobra.ExactArgs(1),
+		Args:    addUsageToError(cobra.ExactArgs(1)),
 		RunE:    runRestore,
 	}
 }

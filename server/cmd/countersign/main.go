@@ -66,6 +66,16 @@ func newGroupCommand(name, description string, subcommands ...*cobra.Command) *c
 	return group
 }
 
+// addUsageToError appends the command's usage line to an error of validate, which only counts arguments.
+func addUsageToError(validate cobra.PositionalArgs) cobra.PositionalArgs {
+	return func(command *cobra.Command, arguments []string) error {
+		if err := validate(command, arguments); err != nil {
+			return fmt.Errorf("%w\nUsage: %s", err, command.UseLine())
+		}
+		return nil
+	}
+}
+
 type appCommandFunc func(command *cobra.Command, application *app.App, arguments []string) error
 
 // withApp opens and migrates the database around run.

@@ -70,6 +70,7 @@ func TestInvalidCommandLineFailsWithItsCause(t *testing.T) {
 		"user disable a@example.com": `no user has the email "a@example.com"`,
 		"user update a@example.com":  "at least one of the flags",
 		"user invite":                "either emails or --pending",
+		"user import":                "Usage: countersign user import FILE.csv",
 		"user import absent.csv":     "no such file",
 		"workflow apply absent.yaml": "no such file",
 		"workflow retire absent":     `no workflow has the id "absent"`,

@@ -17,7 +17,7 @@ func newWorkflowCommand() *cobra.Command {
 		&cobra.Command{
 			Use:   "validate FILE...",
 			Short: "Check definitions without opening the database",
-			Args:  cobra.MinimumNArgs(1),
+			Args:  addUsageToError(cobra.MinimumNArgs(1)),
 			RunE:  validateWorkflows,
 		},
 		&cobra.Command{
@@ -26,7 +26,7 @@ func newWorkflowCommand() *cobra.Command {
 			Long: `Store a new version of each definition that changed, all or none. A running server uses it at
 once; active instances finish on the version they started with. Applying a retired workflow restores it.`,
 			Example: "  countersign workflow apply workflows/*.yaml",
-			Args:    cobra.MinimumNArgs(1),
+			Args:    addUsageToError(cobra.MinimumNArgs(1)),
 			RunE:    withApp(applyWorkflows),
 		},
 		&cobra.Command{
@@ -38,7 +38,7 @@ once; active instances finish on the version they started with. Applying a retir
 		&cobra.Command{
 			Use:   "retire ID",
 			Short: "Stop new instances of a workflow; active ones continue",
-			Args:  cobra.ExactArgs(1),
+			Args:  addUsageToError(cobra.ExactArgs(1)),
 			RunE:  withApp(retireWorkflow),
 		},
 	)
@@ -74,6 +74,9 @@ func applyWorkflows(command *cobra.Command, application *app.App, paths []string
 			outcome = "applied"
 		}
 		printLine(command, "%s: version %d %s.", result.ID, result.Number, outcome)
+		if result.WasRetired {
+			printLine(command, "%s: was retired and is active again.", result.ID)
+		}
 	}
 	return warnOfUnknownNames(command, application, results)
 }

@@ -75,3 +75,13 @@ func TestWorkflowRetireShowsInTheList(t *testing.T) {
 
 	assert.Regexp(t, `purchase-request .* 1 +retired`, requireCommand(t, "workflow", "list"))
 }
+
+func TestWorkflowApplyReportsThatItRestoresARetiredWorkflow(t *testing.T) {
+	useEmptyDatabase(t)
+	requireCommand(t, "workflow", "apply", purchaseRequestPath)
+	requireCommand(t, "workflow", "retire", "purchase-request")
+
+	output := requireCommand(t, "workflow", "apply", purchaseRequestPath)
+
+	assert.Contains(t, output, "purchase-request: was retired and is active again.")
+}

@@ -48,6 +48,9 @@ func Load(environment []string) (Config, error) {
 		Prefix:      "COUNTERSIGN_",
 		Environment: env.ToMap(environment),
 	})
+	if parseErr, ok := errors.AsType[env.ParseError](err); ok && parseErr.Name == "LogLevel" {
+		return Config{}, errors.New("COUNTERSIGN_LOG_LEVEL must be debug, info, warn or error")
+	}
 	if err != nil {
 		return Config{}, fmt.Errorf("read environment: %w", err)
 	}

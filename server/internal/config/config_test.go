@@ -46,6 +46,7 @@ func TestLoadNamesTheInvalidVariable(t *testing.T) {
 		{"COUNTERSIGN_OIDC_ISSUER", "https://login.example"},
 		{"COUNTERSIGN_WEBHOOK_URLS", "https://erp.example/hook"},
 		{"COUNTERSIGN_TRUSTED_PROXIES", "proxy.example"},
+		{"COUNTERSIGN_LOG_LEVEL", "verbose"},
 	} {
 		t.Run(testCase.name+"="+testCase.value, func(t *testing.T) {
 			_, err := config.Load([]string{testCase.name + "=" + testCase.value})

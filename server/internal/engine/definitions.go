@@ -36,6 +36,8 @@ type ApplyResult struct {
 	*Version
 	// IsChanged is false if the current version already had this content.
 	IsChanged bool
+	// WasRetired is true if applying the file restored a retired workflow.
+	WasRetired bool
 }
 
 // ParseDefinitions parses and validates files, and reports the errors of all of them.
@@ -90,11 +92,11 @@ func (e *Engine) applyDefinition(q *store.Queries, definition *workflow.Definiti
 	case err != nil:
 		return ApplyResult{}, err
 	case current.Fingerprint() == definition.Fingerprint():
-		return ApplyResult{Version: current.Version}, q.SetDefinitionRetired(definition.ID, false)
+		return ApplyResult{Version: current.Version, WasRetired: current.IsRetired}, q.SetDefinitionRetired(definition.ID, false)
 	default:
 		version.Number = current.Number + 1
 	}
-	return ApplyResult{Version: version, IsChanged: true}, q.CreateDefinitionVersion(&store.DefinitionVersion{
+	return ApplyResult{Version: version, IsChanged: true, WasRetired: current.IsRetired}, q.CreateDefinitionVersion(&store.DefinitionVersion{
 		ID:           version.VersionID,
 		DefinitionID: definition.ID,
 		Number:       version.Number,
