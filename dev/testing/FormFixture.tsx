@@ -6,6 +6,7 @@ import { Text } from 'react-native';
 import type { FormField, Path, TaskDetail, WorkflowDefinition } from '../../src/api/api.types';
 import { ReauthenticationContext } from '../../src/hooks/useReauthentication';
 import type { AppScreenProps, AppStackRoutes, FormRouteParams } from '../../src/navigation/types';
+import { DocumentViewerScreen } from '../../src/screens/DocumentViewerScreen';
 import { FormScreen } from '../../src/screens/FormScreen';
 import { ScannerScreen } from '../../src/screens/ScannerScreen';
 import { StubServer } from './StubServer';
@@ -140,6 +141,7 @@ export class FormFixture {
           <Stack.Screen name="Tabs" component={TabsScreen} />
           <Stack.Screen name="Form" component={FormScreen} />
           <Stack.Screen name="Scanner" component={ScannerScreen} />
+          <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
         </Stack.Navigator>
       </ReauthenticationContext>,
       { wrapper: this.device.Providers },

@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
 
-import { useAccount } from '../../context/AccountContext';
+import { useAccount, useAccountSelector } from '../../context/AccountContext';
 import { useServices } from '../../context/ServicesContext';
 import { type ApiError, toApiError } from '../api/ApiError';
 import type { StoredFile } from '../services/FileService';
 import { type DocumentReference, loadDocument } from '../store/cache/documentCache';
+import { findDraftAttachment } from '../store/work/workSelectors';
 import { useHasNetwork } from './useIsOffline';
 
 interface DocumentFileState {
@@ -14,15 +15,18 @@ interface DocumentFileState {
   progress: number;
 }
 
-/** Loads an attachment through the document cache, and again when the network returns. */
+/** Returns a draft's own file, or loads the attachment through the cache, again when the network returns. */
 export function useDocumentFile({ attachmentId, fileName }: Omit<DocumentReference, 'mimeType'>) {
   const account = useAccount();
   const { files } = useServices();
   const hasNetwork = useHasNetwork();
   const [attemptNumber, setAttemptNumber] = useState(1);
   const [state, setState] = useState<DocumentFileState>({ progress: 0 });
+  const draftFile = useAccountSelector(({ work }) => findDraftAttachment(work, attachmentId));
+  const isInDraft = draftFile !== undefined;
 
   useEffect(() => {
+    if (isInDraft) return;
     const controller = new AbortController();
     const updateState = (nextState: DocumentFileState) => {
       if (!controller.signal.aborted) setState(nextState);
@@ -36,12 +40,12 @@ export function useDocumentFile({ attachmentId, fileName }: Omit<DocumentReferen
       (error: unknown) => updateState({ error: toApiError(error), progress: 0 }),
     );
     return () => controller.abort();
-  }, [account, files, attachmentId, fileName, hasNetwork, attemptNumber]);
+  }, [account, files, attachmentId, fileName, isInDraft, hasNetwork, attemptNumber]);
 
   function retryDownload() {
     setState({ progress: 0 });
     setAttemptNumber(attemptNumber + 1);
   }
 
-  return { ...state, retryDownload };
+  return { ...state, file: draftFile ?? state.file, retryDownload };
 }

@@ -8,7 +8,7 @@ import {
   StateMessage,
 } from '../components';
 import { DocumentContent } from '../components/documents/DocumentContent';
-import { FractionBar } from '../components/documents/FractionBar';
+import { ProgressBar } from '../components/ProgressBar';
 import { useDocumentFile } from '../hooks/useDocumentFile';
 import { useToastedAction } from '../hooks/useToastedAction';
 import { formatFileSize } from '../lib/attachmentText';
@@ -57,7 +57,7 @@ export function DocumentViewerScreen({ route: { params }, navigation }: AppScree
               title="Downloading"
               message={`${Math.round(progress * 100)}%`}
             >
-              <FractionBar fraction={progress} label="Download progress" />
+              <ProgressBar fraction={progress} label="Download progress" />
             </StateMessage>
           )}
         </ScreenScrollView>

@@ -1,3 +1,6 @@
+/** The directory, beside a shared file, that holds its renamed copy. */
+export const SHARED_COPY_DIRECTORY = 'shared';
+
 export interface SharedFile {
   /** A `FileService` path. */
   path: string;

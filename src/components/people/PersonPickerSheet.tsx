@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { useAccountSelector } from '../../../context/AccountContext';
 import { listPeople } from '../../api/account/account.api';
 import type { Person } from '../../api/api.types';
 import { useCachedList } from '../../hooks/useCachedList';
@@ -42,18 +43,19 @@ function PersonSearch({ onPick, excludedIds = [] }: Pick<PersonPickerSheetProps,
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim());
   const isOffline = useIsOffline();
-  // Offline, the search runs over the unfiltered list that was loaded last.
+  const prefetchedPeople = useAccountSelector(({ prefetch }) => prefetch.people);
   const serverQuery = isOffline ? '' : query;
   const list = useCachedList(`people/${serverQuery}`, (client, cursor) =>
     listPeople(client, { query: serverQuery || undefined, cursor }),
   );
-  const matches = isOffline
-    ? list.items.filter(({ displayName, email }) => matchesSearch(query, [displayName, email]))
+  const offlinePeople = isOffline ? (prefetchedPeople ?? list.data) : undefined;
+  const matches = offlinePeople
+    ? offlinePeople.items.filter(({ displayName, email }) => matchesSearch(query, [displayName, email]))
     : list.items;
 
   function renderEmptyState() {
-    if (list.isLoading) return <SkeletonRows rowCount={3} />;
-    if (list.error && !list.data)
+    if (list.isLoading && !offlinePeople) return <SkeletonRows rowCount={3} />;
+    if (list.error && !list.data && !offlinePeople)
       return <LoadErrorState message={list.error.message} onRetry={list.refresh} />;
     return <NoResultsState query={query} onClear={() => setSearchText('')} />;
   }
@@ -61,7 +63,7 @@ function PersonSearch({ onPick, excludedIds = [] }: Pick<PersonPickerSheetProps,
   return (
     <>
       <SearchField label="Search by name or email" value={searchText} onChangeText={setSearchText} />
-      {isOffline && list.hasMore && (
+      {!!offlinePeople?.nextCursor && (
         <NoticeBanner tone="warning" message="You’re offline, so some people are missing from this list." />
       )}
       <View className="-mx-card-padding flex-1">

@@ -16,7 +16,7 @@ export function formatAttachmentExtent({ durationSec, sizeBytes }: Attachment): 
   return durationSec === undefined ? formatFileSize(sizeBytes) : formatAudioTime(durationSec * 1000);
 }
 
-/** Returns a function that opens a file that the server holds. */
+/** Returns a function that opens a file in the document viewer. */
 export function useOpenAttachment() {
   const navigation = useNavigation();
   return ({ id, fileName, mimeType, durationSec }: Attachment) =>

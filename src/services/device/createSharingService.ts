@@ -3,15 +3,15 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import { sanitizeFileName } from '../../lib/fileNames';
-import type { SharingService } from '../SharingService';
+import { SHARED_COPY_DIRECTORY, type SharingService } from '../SharingService';
 
 export function createSharingService(): SharingService {
   return {
     async shareFile({ path, fileName, mimeType }) {
       // The share sheet takes the name from the URI, so it gets a renamed copy. The copy stays
-      // beside its source, which sign-out deletes, until the next file is shared.
+      // beside its source, and is deleted with it or when the next file is shared.
       const source = new File(Paths.document, path);
-      const copyDirectory = new Directory(source.parentDirectory, 'shared');
+      const copyDirectory = new Directory(source.parentDirectory, SHARED_COPY_DIRECTORY);
       if (copyDirectory.exists) copyDirectory.delete();
       copyDirectory.create();
       const copy = new File(copyDirectory, sanitizeFileName(fileName));

@@ -73,3 +73,31 @@ it('drops a completed task even when the next sync fails', async () => {
 
   expect(getPrefetchedTasks()?.[0]?.id).toBe('1');
 });
+
+describe('with a person field in a form', () => {
+  beforeEach(() => {
+    const fields = [
+      { key: 'owner', label: 'Owner', type: 'person', required: true, readOnly: false } as const,
+    ];
+    const task = buildTaskDetail('1', { form: { fields, paths: [] } });
+    server.setHandler('GET /tasks', () => ({ body: buildTaskPage([task]) }));
+    server.setHandler('GET /people', ({ params: { cursor } }) => ({
+      body: { items: [{ id: cursor ? 'zoe' : 'ben' }], nextCursor: cursor ? null : 'ben' },
+    }));
+  });
+
+  it('stores every page of people', async () => {
+    await device.account.synchronize();
+
+    expect(device.account.store.getState().prefetch.people?.items).toEqual([{ id: 'ben' }, { id: 'zoe' }]);
+  });
+
+  it('does not request the people again on the same day', async () => {
+    await device.account.synchronize();
+    server.requests.length = 0;
+
+    await device.account.synchronize();
+
+    expect(server.listRequests('GET /people')).toEqual([]);
+  });
+});

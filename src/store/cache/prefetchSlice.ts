@@ -1,6 +1,6 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { WorkflowDefinitionPage } from '../../api/api.types';
+import type { PersonPage, WorkflowDefinitionPage } from '../../api/api.types';
 import type { Versioned } from '../../api/requests';
 import type { TaskDetailPage } from '../../api/tasks/tasks.api';
 import type { SliceFormat } from '../persistence/createPersistence';
@@ -12,9 +12,11 @@ export const PREFETCH_FORMAT: SliceFormat = { version: 1, migrations: {} };
 export interface PrefetchState {
   taskPages: Versioned<TaskDetailPage>[] | null;
   definitionPages: Versioned<WorkflowDefinitionPage>[] | null;
+  /** Fetched only when a prefetched form has a person field. */
+  people: (PersonPage & { fetchedAt: number }) | null;
 }
 
-const initialState: PrefetchState = { taskPages: null, definitionPages: null };
+const initialState: PrefetchState = { taskPages: null, definitionPages: null, people: null };
 
 export const prefetchSlice = createSlice({
   name: 'prefetch',

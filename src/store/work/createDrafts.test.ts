@@ -94,6 +94,15 @@ it('deletes the file of a removed attachment', async () => {
   expect(listFilePaths()).toEqual([]);
 });
 
+it('deletes the copy that sharing left beside a discarded file', async () => {
+  const { path } = await attachPhoto();
+  device.services.files.rows.set(path.replace(/[^/]+$/, 'shared/dent.jpg'), 'data:,');
+
+  await device.account.drafts.discard(draftId);
+
+  expect(listFilePaths()).toEqual([]);
+});
+
 it('keeps the attachments of a queued draft', async () => {
   const photo = await attachPhoto();
   device.services.network.setConnected(false);

@@ -1,5 +1,6 @@
 import { createId } from '../../lib/createId';
 import type { FileService } from '../../services/FileService';
+import { SHARED_COPY_DIRECTORY } from '../../services/SharingService';
 import type { AccountStore } from '../account/createAccountStore';
 import type { Draft, DraftAttachment, DraftContent } from './work.types';
 import { findDraftSubmission, findTaskDraft, isDraftLocked } from './workSelectors';
@@ -52,7 +53,10 @@ export function createDrafts({ store, files, directory, flush, isStorageCurrent 
 
   /** A file that cannot be deleted now is found again by `deleteUnreferencedFiles`. */
   async function deleteFiles(paths: string[]): Promise<void> {
-    await Promise.allSettled(paths.map((path) => files.deleteFile(path)));
+    await Promise.allSettled([
+      ...paths.map((path) => files.deleteFile(path)),
+      files.deleteDirectory(`${directory}/${SHARED_COPY_DIRECTORY}`),
+    ]);
   }
 
   async function releaseFiles(attachments: readonly DraftAttachment[]): Promise<void> {

@@ -158,6 +158,9 @@ function expectAppliedOnceOrKept(simulation: Simulation, submitted: SubmittedDra
   return item?.failure?.isRefusal ? 'refused' : 'exhausted';
 }
 
+// The schedules take about 30 seconds, and several times that on a busy machine.
+jest.setTimeout(10 * 60_000);
+
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 

@@ -21,6 +21,12 @@ export function findTaskDraft(work: WorkState, taskId: string): Draft | undefine
   return Object.values(work.drafts).find((draft) => draft.taskId === taskId);
 }
 
+export function findDraftAttachment(work: WorkState, attachmentId: string): DraftAttachment | undefined {
+  return Object.values(work.drafts)
+    .flatMap((draft) => draft.attachments)
+    .find(({ id }) => id === attachmentId);
+}
+
 export function getTaskWorkState(work: WorkState, taskId: string): TaskWorkState {
   const draft = findTaskDraft(work, taskId);
   if (!draft) return 'none';

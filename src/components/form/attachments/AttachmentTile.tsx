@@ -16,14 +16,17 @@ interface FileTileProps {
   leading: ReactNode;
   title: string;
   subtitle: string;
-  action?: { label: string; onPress: () => void };
+  action: { label: string; onPress: () => void };
 }
 
 function FileTile({ leading, title, subtitle, action }: FileTileProps) {
-  const tileClass =
-    'min-h-[72px] flex-row items-center gap-3 rounded-card border border-border bg-surface py-2 pl-3 pr-6';
-  const content = (
-    <>
+  return (
+    <Pressable
+      role="button"
+      aria-label={action.label}
+      onPress={action.onPress}
+      className="min-h-[72px] flex-row items-center gap-3 rounded-card border border-border bg-surface py-2 pl-3 pr-6 active:opacity-70"
+    >
       {leading}
       <View className="shrink">
         <AppText weight="semibold" numberOfLines={1} ellipsizeMode="middle">
@@ -33,40 +36,20 @@ function FileTile({ leading, title, subtitle, action }: FileTileProps) {
           {subtitle}
         </AppText>
       </View>
-    </>
-  );
-  if (!action)
-    return (
-      <View accessible className={tileClass}>
-        {content}
-      </View>
-    );
-  return (
-    <Pressable
-      role="button"
-      aria-label={action.label}
-      onPress={action.onPress}
-      className={`${tileClass} active:opacity-70`}
-    >
-      {content}
     </Pressable>
   );
 }
 
-function DocumentTile({ attachment, onOpen }: { attachment: Attachment; onOpen?: () => void }) {
+function DocumentTile({ attachment }: { attachment: Attachment }) {
+  const openAttachment = useOpenAttachment();
   return (
     <FileTile
       leading={<IconTile {...ATTACHMENT_ICONS[attachment.kind]} />}
       title={attachment.fileName}
       subtitle={formatAttachmentExtent(attachment)}
-      action={onOpen && { label: `Open ${attachment.fileName}`, onPress: onOpen }}
+      action={{ label: `Open ${attachment.fileName}`, onPress: () => openAttachment(attachment) }}
     />
   );
-}
-
-function SubmittedFileTile({ attachment }: { attachment: Attachment }) {
-  const openAttachment = useOpenAttachment();
-  return <DocumentTile attachment={attachment} onOpen={() => openAttachment(attachment)} />;
 }
 
 function VoiceTile({ attachment, uri }: { attachment: Attachment; uri: string }) {
@@ -113,8 +96,8 @@ function PhotoTile({ attachment, uri }: { attachment: Attachment; uri: string })
 /** A preview of a file in the draft, or a link to one that the server already holds. */
 export function AttachmentTile({ attachment }: { attachment: Attachment | DraftAttachment }) {
   const { files } = useServices();
-  if (!('path' in attachment)) return <SubmittedFileTile attachment={attachment} />;
-  if (attachment.kind === 'document') return <DocumentTile attachment={attachment} />;
+  if (!('path' in attachment) || attachment.kind === 'document')
+    return <DocumentTile attachment={attachment} />;
   const Tile = attachment.kind === 'photo' ? PhotoTile : VoiceTile;
   return <Tile attachment={attachment} uri={files.getUri(attachment.path)} />;
 }

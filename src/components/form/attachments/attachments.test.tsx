@@ -184,6 +184,14 @@ describe('attachment field', () => {
     expect(await screen.findByRole('button', { name: 'Submit', disabled: true })).toBeOnTheScreen();
   });
 
+  it('opens an unsent document offline', async () => {
+    await fixture.openTask([quote]);
+    await fixture.setConnected(false);
+    await pickFiles('Choose a file');
+    await pressControl('Open Delivery note.pdf');
+    expect(await screen.findByText(/^Page 1 of/)).toBeOnTheScreen();
+  });
+
   it('deletes a removed file from the device', async () => {
     await fixture.openTask([quote]);
     await pickFiles('Choose a file');

@@ -90,11 +90,15 @@ describe('person', () => {
     { id: 'zoe', displayName: 'Zoë Martin', email: 'zoe@harbor.example' },
   ];
 
-  async function openPicker() {
+  async function openOwnerTask() {
     fixture.server.setHandler('GET /people', ({ params }) => ({
       body: { items: people.filter(({ id }) => id.includes(String(params.query ?? ''))), nextCursor: null },
     }));
     await fixture.openTask([buildField('Owner', 'person')]);
+  }
+
+  async function openPicker() {
+    await openOwnerTask();
     await pressControl('Owner');
     await screen.findByText('Ben Adler');
   }
@@ -107,9 +111,11 @@ describe('person', () => {
     expect(await submitValues()).toEqual({ owner: 'zoe' });
   });
 
-  it('searches the loaded people offline', async () => {
-    await openPicker();
+  it('searches people offline, though the picker was never opened online', async () => {
+    await openOwnerTask();
     await fixture.setConnected(false);
+    await pressControl('Owner');
+    await screen.findByText('Ben Adler');
     changeText('Search by name or email', 'martin');
     await waitForElementToBeRemoved(() => screen.queryByText('Ben Adler'));
     expect(screen.getByText('Zoë Martin')).toBeOnTheScreen();
