@@ -28,10 +28,17 @@ async function captureEverything(page: Page) {
   await expect(page.getByRole('button', { name: /^Play voice note/ })).toBeVisible();
 }
 
-test('a task that was never opened is answered offline and arrives once, complete, after a restart', async ({ server, openSignedIn }) => {
+test('a task that was never opened is answered offline and arrives once, complete, after a restart', async ({
+  server,
+  openSignedIn,
+}) => {
   const tomas = await ApiUser.signIn(server.getUrl(), TOMAS);
   const mira = await ApiUser.signIn(server.getUrl(), 'mira@harbor.example');
-  const { instanceId } = await tomas.startWorkflow('asset-inspection', { assetTag: 'AS-004512', condition: 'Good', hoursRun: 1284.5 });
+  const { instanceId } = await tomas.startWorkflow('asset-inspection', {
+    assetTag: 'AS-004512',
+    condition: 'Good',
+    hoursRun: 1284.5,
+  });
   await mira.completeTask(instanceId, 'inspect-again', { comment: 'Please check the battery.' });
   const getInstance = async () => (await tomas.client.get<InstanceDetail>(`/instances/${instanceId}`)).data;
 
@@ -53,7 +60,11 @@ test('a task that was never opened is answered offline and arrives once, complet
   const { values, attachments, history } = await getInstance();
   expect(values).toMatchObject({ batterySerial: 'BT-20270110', location: { lat: 51.949, lon: 4.1453 } });
   expect(attachments.map(({ kind }) => kind)).toEqual(['photo', 'voice']);
-  expect(history.map(({ pathName }) => pathName)).toEqual(['Submit inspection', 'Inspect again', 'Submit inspection']);
+  expect(history.map(({ pathName }) => pathName)).toEqual([
+    'Submit inspection',
+    'Inspect again',
+    'Submit inspection',
+  ]);
 });
 
 test('a path that fails validation scrolls to the first error', async ({ openSignedIn }) => {
