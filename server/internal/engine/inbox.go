@@ -63,11 +63,12 @@ func (e *Engine) ListTasks(ctx context.Context, caller auth.Caller, request Inbo
 	}
 
 	q := e.options.Store.Read(ctx)
-	rows, err := q.ListInboxTasks(viewer, filter)
+	counts, assignees, err := q.CountInboxTasks(viewer, dayEnd)
 	if err != nil {
 		return Inbox{}, err
 	}
-	counts, err := q.CountInboxTasks(viewer, dayEnd)
+	filter.Assignees = assignees
+	rows, err := q.ListInboxTasks(viewer, filter)
 	if err != nil {
 		return Inbox{}, err
 	}

@@ -91,7 +91,7 @@ func listIndexes(definition *workflow.Definition) []entryIndex {
 }
 
 func (i entryIndex) buildEntry(row record) store.ReportEntry {
-	entry := store.ReportEntry{IndexID: i.id, InstanceID: row.ID, Status: row.Status, StartTime: row.StartedAt.UnixMicro()}
+	entry := store.ReportEntry{IndexID: i.id, InstanceID: row.ID, IsChart: i.isChart, Status: row.Status, StartTime: row.StartedAt.UnixMicro()}
 	if !i.isChart {
 		entry.SortKey = encodeSortKey(row.readCell(i.column))
 		return entry

@@ -1,8 +1,9 @@
 // Package report serves the tables, charts and exports that workflow definitions declare.
 //
-// Sorting, counting and summing read report_entries, a table derived from instances. A database
-// trigger queues each changed instance, and UpdateEntries applies the queue in the background and
-// before every read. Results are therefore current, and a submission pays for one appended row.
+// Sorting, counting and summing read report_entries and report_totals, which are derived from
+// instances. A database trigger queues each changed instance, and UpdateEntries applies the queue in
+// the background and before every read. Results are therefore current, and a submission pays for one
+// appended row.
 package report
 
 import (

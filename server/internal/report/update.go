@@ -100,10 +100,7 @@ func (s *Service) rebuildEntries(ctx context.Context, queries *store.Queries, in
 		}
 		delete(missingEntries, entry)
 	}
-	if err := queries.DeleteReportEntries(staleEntries); err != nil {
-		return err
-	}
-	return queries.CreateReportEntries(slices.Collect(maps.Keys(missingEntries)))
+	return queries.ReplaceReportEntries(staleEntries, slices.Collect(maps.Keys(missingEntries)))
 }
 
 func (s *Service) buildEntries(ctx context.Context, queries *store.Queries, instanceIDs []string, indexes map[string][]entryIndex) (map[store.ReportEntry]bool, error) {

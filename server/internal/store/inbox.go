@@ -1,7 +1,6 @@
 package store
 
 import (
-	"errors"
 	"strconv"
 	"time"
 )
@@ -14,6 +13,8 @@ type Position struct {
 
 // InboxFilter selects a page of a Viewer's open tasks.
 type InboxFilter struct {
+	// Assignees are those that CountInboxTasks returned for the Viewer.
+	Assignees []Assignee
 	// DueFrom and DueBefore bound the due time. A zero time is no bound.
 	DueFrom   time.Time
 	DueBefore time.Time
@@ -29,15 +30,18 @@ type InboxCounts struct {
 	DueTodayCount int
 }
 
-var fromInbox = " FROM tasks WHERE closed_at IS NULL AND " + taskIsAccessible
-
 // ListInboxTasks returns open tasks, earliest due first. It fills only the
-// columns that an inbox row shows, and scans them by hand, because this is the
-// most frequent query.
-func (q *Queries) ListInboxTasks(viewer Viewer, filter InboxFilter) (tasks []Task, err error) {
+// columns that an inbox row shows. The tasks of a single assignee are read in
+// index order, without sorting.
+func (q *Queries) ListInboxTasks(viewer Viewer, filter InboxFilter) ([]Task, error) {
+	if len(filter.Assignees) == 0 {
+		return nil, nil
+	}
 	statement := `SELECT id, instance_id, version_id, step_id, assignee, claimed_by_id, received_at, due_at,
-		signature, title, initiator_name, amount, currency` + fromInbox
+		signature, title, initiator_name, amount, currency
+		FROM tasks WHERE closed_at IS NULL AND assignee IN @assignees AND ` + viewerIsEligible
 	arguments := viewer.bind()
+	arguments["assignees"] = filter.Assignees
 	if !filter.DueFrom.IsZero() {
 		statement += " AND due_at >= @dueFrom"
 		arguments["dueFrom"] = filter.DueFrom
@@ -57,30 +61,39 @@ func (q *Queries) ListInboxTasks(viewer Viewer, filter InboxFilter) (tasks []Tas
 	// SQLite compiles a statement again each time its LIMIT is bound.
 	statement += " ORDER BY due_at, id LIMIT " + strconv.Itoa(filter.Limit)
 
-	rows, err := q.db.Raw(statement, arguments).Rows()
-	if err != nil {
-		return nil, err
-	}
-	defer func() { err = errors.Join(err, rows.Close()) }()
-	tasks = make([]Task, 0, filter.Limit)
-	var task Task
-	for rows.Next() {
-		if err := rows.Scan(&task.ID, &task.InstanceID, &task.VersionID, &task.StepID, &task.Assignee, &task.ClaimedByID,
-			&task.ReceivedAt, &task.DueAt, &task.Signature, &task.Title, &task.InitiatorName, &task.Amount, &task.Currency); err != nil {
-			return nil, err
+	return scanRows(q.db.Raw(statement, arguments), make([]Task, 0, filter.Limit), func(task *Task) []any {
+		return []any{
+			&task.ID, &task.InstanceID, &task.VersionID, &task.StepID, &task.Assignee, &task.ClaimedByID,
+			&task.ReceivedAt, &task.DueAt, &task.Signature, &task.Title, &task.InitiatorName, &task.Amount, &task.Currency,
 		}
-		tasks = append(tasks, task)
-	}
-	return tasks, rows.Err()
+	})
 }
 
-// CountInboxTasks counts a Viewer's open tasks. dayEnd is the end of their current day.
-func (q *Queries) CountInboxTasks(viewer Viewer, dayEnd time.Time) (InboxCounts, error) {
+var countHeldTasks = "SELECT COUNT(*) FROM tasks WHERE closed_at IS NULL AND assignee = held.name AND " + viewerIsEligible
+
+// Each count scans a range of the index, which is cheaper than comparing the due time of every row.
+var selectInboxCounts = "SELECT name, (" + countHeldTasks + "), (" + countHeldTasks + " AND due_at < @now), (" +
+	countHeldTasks + " AND due_at >= @now AND due_at < @dayEnd) FROM " + heldAssignees
+
+// CountInboxTasks counts a Viewer's open tasks, and returns the assignees that
+// have any. dayEnd is the end of the Viewer's current day.
+func (q *Queries) CountInboxTasks(viewer Viewer, dayEnd time.Time) (counts InboxCounts, assignees []Assignee, err error) {
+	type assigneeCounts struct {
+		assignee Assignee
+		InboxCounts
+	}
 	arguments := viewer.bind()
 	arguments["dayEnd"] = dayEnd
-	var counts InboxCounts
-	err := q.db.Raw(`SELECT COUNT(*), COUNT(*) FILTER (WHERE due_at < @now),
-		COUNT(*) FILTER (WHERE due_at >= @now AND due_at < @dayEnd)`+fromInbox, arguments).
-		Row().Scan(&counts.TotalCount, &counts.OverdueCount, &counts.DueTodayCount)
-	return counts, err
+	rows, err := scanRows(q.db.Raw(selectInboxCounts, arguments), nil, func(row *assigneeCounts) []any {
+		return []any{&row.assignee, &row.TotalCount, &row.OverdueCount, &row.DueTodayCount}
+	})
+	for _, row := range rows {
+		if row.TotalCount > 0 {
+			assignees = append(assignees, row.assignee)
+		}
+		counts.TotalCount += row.TotalCount
+		counts.OverdueCount += row.OverdueCount
+		counts.DueTodayCount += row.DueTodayCount
+	}
+	return counts, assignees, err
 }

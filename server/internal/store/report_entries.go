@@ -7,7 +7,9 @@ type ReportEntry struct {
 	IndexID    int64
 	SortKey    string
 	InstanceID string
-	Status     string
+	// IsChart says that SortKey is the group of a chart.
+	IsChart bool
+	Status  string
 	// StartTime is in microseconds since the Unix epoch.
 	StartTime int64
 	SplitAmount
@@ -70,19 +72,22 @@ func (q *Queries) ListReportEntries(instanceIDs []string) ([]ReportEntry, error)
 	return entries, err
 }
 
-// DeleteReportEntries deletes entries by primary key.
-func (q *Queries) DeleteReportEntries(entries []ReportEntry) error {
-	for _, entry := range entries {
+// ReplaceReportEntries deletes staleEntries, inserts newEntries, and updates report_totals.
+func (q *Queries) ReplaceReportEntries(staleEntries, newEntries []ReportEntry) error {
+	changes := reportTotalChanges{}
+	for _, entry := range staleEntries {
 		err := q.db.Exec("DELETE FROM report_entries WHERE index_id = ? AND sort_key = ? AND instance_id = ?",
 			entry.IndexID, entry.SortKey, entry.InstanceID).Error
 		if err != nil {
 			return err
 		}
+		changes.addEntry(entry, -1)
 	}
-	return nil
-}
-
-// CreateReportEntries inserts entries.
-func (q *Queries) CreateReportEntries(entries []ReportEntry) error {
-	return createRows(q, entries)
+	for _, entry := range newEntries {
+		changes.addEntry(entry, 1)
+	}
+	if err := createRows(q, newEntries); err != nil {
+		return err
+	}
+	return q.applyReportTotalChanges(changes)
 }

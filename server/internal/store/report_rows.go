@@ -36,6 +36,19 @@ func (q *Queries) selectReportEntries(selection ReportSelection) *gorm.DB {
 	return query
 }
 
+// selectReportAggregates returns the rows to aggregate for selection, and the SQL expression that
+// counts the entries in them. Only a selection by date needs the entries themselves.
+func (q *Queries) selectReportAggregates(selection ReportSelection) (query *gorm.DB, rowCount string) {
+	if !selection.StartedFrom.IsZero() || !selection.StartedBefore.IsZero() {
+		return q.selectReportEntries(selection), "COUNT(*)"
+	}
+	query = q.db.Table("report_totals").Where("index_id = ? AND row_count > 0", selection.IndexID)
+	if selection.Status != "" {
+		query = query.Where("status = ?", selection.Status)
+	}
+	return query, "CAST(COALESCE(SUM(row_count), 0) AS BIGINT)"
+}
+
 func orderReportEntries(isDescending bool) clause.OrderBy {
 	return clause.OrderBy{Columns: []clause.OrderByColumn{
 		{Column: clause.Column{Name: "sort_key"}, Desc: isDescending},
@@ -45,9 +58,10 @@ func orderReportEntries(isDescending bool) clause.OrderBy {
 
 // CountReportRows returns the number of selected entries.
 func (q *Queries) CountReportRows(selection ReportSelection) (int, error) {
-	var rowCount int64
-	err := q.selectReportEntries(selection).Count(&rowCount).Error
-	return int(rowCount), err
+	query, countExpression := q.selectReportAggregates(selection)
+	var rowCount int
+	err := query.Select(countExpression).Scan(&rowCount).Error
+	return rowCount, err
 }
 
 // ListReportRows returns the instances of a range of the selected entries, in index order.
@@ -96,7 +110,8 @@ func (q *Queries) StreamReportRows(selection ReportSelection, isDescending bool,
 // ListReportGroups aggregates the selected entries by sort key, in ascending order.
 func (q *Queries) ListReportGroups(selection ReportSelection) ([]ReportGroup, error) {
 	var groups []ReportGroup
-	err := q.selectReportEntries(selection).Select(`sort_key, COUNT(*) AS row_count,
+	query, countExpression := q.selectReportAggregates(selection)
+	err := query.Select(`sort_key, ` + countExpression + ` AS row_count,
 		CAST(SUM(amount_high) AS BIGINT) AS amount_high,
 		CAST(SUM(amount_middle) AS BIGINT) AS amount_middle,
 		CAST(SUM(amount_low) AS BIGINT) AS amount_low`).Group("sort_key").Order("sort_key").Find(&groups).Error

@@ -28,6 +28,10 @@ const (
 	sqliteWriteSettings = sqliteSettings + "&_txlock=immediate&_cache_size=-16384"
 	sqliteReadSettings  = sqliteSettings + "&_query_only=on&_cache_size=-8192"
 
+	// The driver has no DSN parameter for these. A savepoint's journal otherwise spills to a temporary
+	// file, and a longer WAL lets one checkpoint write a page that many commits changed.
+	sqlitePragmas = "PRAGMA temp_store = MEMORY; PRAGMA wal_autocheckpoint = 4000"
+
 	migrationLockRetryDelay = 20 * time.Millisecond
 )
 
@@ -95,7 +99,10 @@ type sqliteConnector struct {
 }
 
 func (c sqliteConnector) Driver() driver.Driver {
-	return &sqlite3.SQLiteDriver{}
+	return &sqlite3.SQLiteDriver{ConnectHook: func(conn *sqlite3.SQLiteConn) error {
+		_, err := conn.Exec(sqlitePragmas, nil)
+		return err
+	}}
 }
 
 func (c sqliteConnector) Connect(context.Context) (driver.Conn, error) {

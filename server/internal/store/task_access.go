@@ -2,6 +2,8 @@ package store
 
 import (
 	"fmt"
+	"slices"
+	"strings"
 	"time"
 )
 
@@ -26,13 +28,17 @@ func buildEligibilityCondition(userID string) string {
 			AND (sibling.assignee = 'user:' || %[1]s OR sibling.claimed_by_id = %[1]s OR sibling.closed_by_id = %[1]s)))`, userID)
 }
 
+// heldAssignees is the SQL table of the assignees whose tasks a Viewer holds:
+// the user, their groups, and the users for whom they substitute.
+const heldAssignees = `(SELECT 'user:' || @user AS name
+	UNION ALL SELECT 'group:' || group_name FROM user_groups WHERE user_id = @user
+	UNION ALL SELECT 'user:' || user_id FROM absences WHERE substitute_id = @user AND starts_at <= @now AND ends_at > @now) AS held`
+
+var viewerIsEligible = buildEligibilityCondition("@user")
+
 // taskIsAccessible is the SQL condition that a Viewer may answer the row of
-// tasks: as its assignee, a member of its group, or its assignee's substitute.
-var taskIsAccessible = `assignee IN (
-		SELECT 'user:' || @user
-		UNION ALL SELECT 'group:' || group_name FROM user_groups WHERE user_id = @user
-		UNION ALL SELECT 'user:' || user_id FROM absences WHERE substitute_id = @user AND starts_at <= @now AND ends_at > @now
-	) AND ` + buildEligibilityCondition("@user")
+// tasks. It uses EXISTS, because SQLite builds a temporary table for IN.
+var taskIsAccessible = "EXISTS (SELECT 1 FROM " + heldAssignees + " WHERE held.name = tasks.assignee) AND " + viewerIsEligible
 
 // ViewedTask is a task with a Viewer's access to it.
 type ViewedTask struct {
@@ -59,8 +65,9 @@ func (q *Queries) ListCurrentStepTasks(viewer Viewer, instanceIDs ...string) ([]
 	var tasks []*ViewedTask
 	err := q.db.Raw(selectViewedTasks+`WHERE instance_id IN @instances AND (closed_at IS NULL OR (is_parallel AND EXISTS (
 			SELECT 1 FROM tasks AS sibling
-			WHERE sibling.instance_id = tasks.instance_id AND sibling.visit_number = tasks.visit_number AND sibling.closed_at IS NULL)))
-		ORDER BY id`, arguments).Scan(&tasks).Error
+			WHERE sibling.instance_id = tasks.instance_id AND sibling.visit_number = tasks.visit_number AND sibling.closed_at IS NULL)))`,
+		arguments).Scan(&tasks).Error
+	slices.SortFunc(tasks, func(a, b *ViewedTask) int { return strings.Compare(a.ID, b.ID) })
 	return tasks, err
 }
 
@@ -76,14 +83,14 @@ type Candidate struct {
 func (q *Queries) ListCandidates(assignee Assignee, now time.Time) ([]Candidate, error) {
 	condition, name := "users.id = ?", assignee.GetUserID()
 	if name == "" {
-		condition, name = "users.id IN (SELECT user_id FROM user_groups WHERE group_name = ?)", assignee.GetGroupName()
+		condition = "users.id IN (SELECT user_id FROM user_groups WHERE group_name = ?) ORDER BY users.display_name, users.id"
+		name = assignee.GetGroupName()
 	}
-	var candidates []Candidate
-	err := q.db.Raw(`SELECT users.id AS user_id, users.display_name, COALESCE(substitute.id, '') AS substitute_id FROM users
+	query := q.db.Raw(`SELECT users.id, users.display_name, COALESCE(substitute.id, '') FROM users
 		LEFT JOIN absences ON absences.user_id = users.id AND starts_at <= ? AND ends_at > ?
 		LEFT JOIN users AS substitute ON substitute.id = absences.substitute_id AND NOT substitute.disabled
-		WHERE NOT users.disabled AND `+condition+` ORDER BY users.display_name, users.id`, now, now, name).Scan(&candidates).Error
-	return candidates, err
+		WHERE NOT users.disabled AND `+condition, now, now, name)
+	return scanRows(query, nil, func(row *Candidate) []any { return []any{&row.UserID, &row.DisplayName, &row.SubstituteID} })
 }
 
 // selectEligibleMembers selects the enabled members who may answer the row of tasks, if it is a group task.

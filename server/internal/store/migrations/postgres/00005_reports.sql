@@ -1,10 +1,11 @@
 -- +goose Up
 -- Derived from instances: one row for each instance in each sort order and chart of a report.
--- Paging, counting and summing read only this table, in primary key order.
+-- Paging, and counting or summing within dates, read only this table, in primary key order.
 CREATE TABLE report_entries (
     index_id      BIGINT NOT NULL,
     sort_key      TEXT COLLATE "C" NOT NULL,
     instance_id   TEXT COLLATE "C" NOT NULL,
+    is_chart      BOOLEAN NOT NULL,
     status        TEXT NOT NULL,
     -- Microseconds since the Unix epoch.
     start_time    BIGINT NOT NULL,
@@ -16,6 +17,18 @@ CREATE TABLE report_entries (
         INCLUDE (status, start_time, amount_high, amount_middle, amount_low)
 );
 CREATE INDEX report_entries_by_instance ON report_entries (instance_id);
+
+-- The sums of report_entries over all dates. sort_key is a chart's group, and empty for a sort order.
+CREATE TABLE report_totals (
+    index_id      BIGINT NOT NULL,
+    sort_key      TEXT COLLATE "C" NOT NULL,
+    status        TEXT NOT NULL,
+    row_count     BIGINT NOT NULL,
+    amount_high   BIGINT NOT NULL,
+    amount_middle BIGINT NOT NULL,
+    amount_low    BIGINT NOT NULL,
+    PRIMARY KEY (index_id, sort_key, status)
+);
 
 -- The set of indexes that each definition's entries were last queued for.
 CREATE TABLE report_layouts (
