@@ -5,6 +5,7 @@ import { SAMPLE_PHOTO_URI, SAMPLE_VOICE_URI } from '../dev/fakes/sampleFiles';
 import { ApiUser } from '../dev/testing/ApiUser';
 import type { InstanceDetail, InstancePage } from '../src/api/api.types';
 import { fillInput, launchSignedIn, openTab, pressButton, pressText, startServer } from './support/app';
+import { choosePill } from './support/tracking';
 
 const EMAIL = 'tomas@harbor.example';
 
@@ -88,6 +89,19 @@ it('acceptance check 8: a photo and a 10 s voice note reach the instance with th
   expect(downloads.map(({ data }) => Buffer.from(data).toString('base64'))).toEqual(
     [SAMPLE_PHOTO_URI, SAMPLE_VOICE_URI].map((uri) => uri.split(',')[1]),
   );
+});
+
+it('acceptance check 8: Instance detail lists the photo and plays the voice note', async () => {
+  const { device } = await openInspectionForm();
+  await submitInspectionWithPhotoAndVoice(device);
+  await openTab('My workflows');
+  await pressButton(/AS-004512/);
+  await choosePill('Files 2');
+
+  expect(screen.getByRole('button', { name: /^Photo .*\.jpg/ })).toBeOnTheScreen();
+  await pressButton('Play voice note, 0:10');
+  expect(screen.getByText(/^Voice note .*\.m4a$/)).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Pause voice note, 0:10' })).toBeOnTheScreen();
 });
 
 it('acceptance check 9: a denied location permission is explained and no value is stored', async () => {

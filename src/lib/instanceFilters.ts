@@ -1,6 +1,10 @@
-import type { WorkflowInstance } from '../api/api.types';
-import type { QueryOf } from '../api/requests';
+import type { InstanceStatus, WorkflowInstance } from '../api/api.types';
 import { matchesSearch } from './foldSearchText';
+
+interface InstanceQuery {
+  status?: InstanceStatus;
+  scope?: 'started' | 'owned';
+}
 
 export const INSTANCE_FILTERS = {
   all: { label: 'All', query: {} },
@@ -10,7 +14,7 @@ export const INSTANCE_FILTERS = {
   completed: { label: 'Completed', query: { status: 'Completed' } },
   rejected: { label: 'Rejected', query: { status: 'Rejected' } },
   cancelled: { label: 'Cancelled', query: { status: 'Cancelled' } },
-} as const satisfies Record<string, { label: string; query: QueryOf<'listInstances'> }>;
+} as const satisfies Record<string, { label: string; query: InstanceQuery }>;
 
 export type InstanceFilter = keyof typeof INSTANCE_FILTERS;
 
@@ -25,7 +29,7 @@ export function filterOfflineInstances(
   instances: readonly WorkflowInstance[],
   { filter, query, userId }: { filter: InstanceFilter; query: string; userId: string },
 ): WorkflowInstance[] {
-  const { status, scope }: QueryOf<'listInstances'> = INSTANCE_FILTERS[filter].query;
+  const { status, scope }: InstanceQuery = INSTANCE_FILTERS[filter].query;
   return instances.filter(
     (instance) =>
       (!status || instance.status === status) &&

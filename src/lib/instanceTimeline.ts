@@ -1,5 +1,4 @@
 import type { InstanceComment, InstanceDetail, StepEntry } from '../api/api.types';
-import type { PendingComment } from '../store/work/work.types';
 import { formatTimestamp } from './dates';
 import { formatFieldValue } from './fields';
 import { formatAssigneeName } from './instanceText';
@@ -31,6 +30,14 @@ const CONFIRMATION_TEXTS = {
 };
 
 const PENDING_COMMENT_TEXTS = { Queued: 'Queued', Sending: 'Sending…', Failed: 'Not sent', Done: 'Sent' };
+
+/** A comment in the outbox. */
+export interface UnsentComment {
+  id: string;
+  text: string;
+  state: keyof typeof PENDING_COMMENT_TEXTS;
+  failure?: { message: string };
+}
 
 function getEntryKind(entry: StepEntry, { status, history }: InstanceDetail): TimelineItemKind {
   if (entry.targetName) return 'transferred';
@@ -88,7 +95,7 @@ function buildCommentItem({ id, author, text, at }: InstanceComment, now: number
   };
 }
 
-function buildPendingCommentItem({ id, state, failure, text }: PendingComment): TimelineItem {
+function buildPendingCommentItem({ id, state, failure, text }: UnsentComment): TimelineItem {
   const isFailed = state === 'Failed';
   const subtitle = [PENDING_COMMENT_TEXTS[state], isFailed && failure?.message].filter(Boolean).join('. ');
   return { id, kind: isFailed ? 'unsent' : 'comment', title: 'You', subtitle, comment: text };
@@ -121,7 +128,7 @@ function listOpenSteps(
 /** Lists history entries and comments by time, then unsent comments, then the current and expected steps. */
 export function buildInstanceTimeline(
   instance: InstanceDetail,
-  pendingComments: readonly PendingComment[],
+  pendingComments: readonly UnsentComment[],
   now = Date.now(),
 ): TimelineItem[] {
   const pastItems = [

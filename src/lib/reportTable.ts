@@ -2,11 +2,19 @@ import type { Report, ReportColumn } from '../api/api.types';
 import { formatCalendarDate, formatClockTime } from './dates';
 import { formatFieldValue } from './fields';
 
-const CHARACTER_WIDTH = 7.6;
+/** Upper estimates at 13 points. Digits, capitals and non-Latin characters count as wide. */
+const CHARACTER_WIDTHS = { narrow: 7, wide: 9.5 };
+const NARROW_CHARACTERS = /[a-z\s.,:/-]/g;
 const CELL_PADDING = 24;
-/** Room for the sort arrow in a header, or for a status badge's padding. */
-const DECORATION_LENGTH = 2;
-const MAX_CHARACTER_COUNT = 24;
+const SORT_ICON_WIDTH = 18;
+const BADGE_PADDING = 22;
+/** Longer text wraps. Numbers, dates and statuses never do. */
+const MAX_TEXT_WIDTH = 160;
+
+function estimateTextWidth(text: string): number {
+  const wideCount = text.replace(NARROW_CHARACTERS, '').length;
+  return wideCount * CHARACTER_WIDTHS.wide + (text.length - wideCount) * CHARACTER_WIDTHS.narrow;
+}
 
 export function isNumericColumn({ type }: ReportColumn): boolean {
   return type === 'number' || type === 'count';
@@ -25,12 +33,14 @@ export function calculateColumnWidths(
   { minTableWidth, fontScale }: { minTableWidth: number; fontScale: number },
 ): number[] {
   const widths = columnDetails.map((column) => {
-    const badgeLength = column.type === 'status' ? DECORATION_LENGTH : 0;
-    const cellLengths = rows.map((row) => formatReportCell(column, row[column.key]).length + badgeLength);
-    const characterCount = Math.max(column.label.length + DECORATION_LENGTH, ...cellLengths);
-    return (
-      Math.ceil(Math.min(characterCount, MAX_CHARACTER_COUNT) * CHARACTER_WIDTH * fontScale) + CELL_PADDING
+    const labelWidth = Math.min(estimateTextWidth(column.label) + SORT_ICON_WIDTH, MAX_TEXT_WIDTH);
+    const textWidth = Math.max(
+      0,
+      ...rows.map((row) => estimateTextWidth(formatReportCell(column, row[column.key]))),
     );
+    const badgePadding = column.type === 'status' ? BADGE_PADDING : 0;
+    const cellWidth = column.type === 'text' ? Math.min(textWidth, MAX_TEXT_WIDTH) : textWidth + badgePadding;
+    return Math.ceil(Math.max(labelWidth, cellWidth) * fontScale) + CELL_PADDING;
   });
   const spareWidth = Math.max(0, minTableWidth - widths.reduce((sum, width) => sum + width, 0));
   return widths.map((width) => width + spareWidth / widths.length);

@@ -61,7 +61,6 @@ export function CommentComposer({ instance, onQueued }: CommentComposerProps) {
           color="primaryText"
           isDisabled={text.trim() === '' || hasError}
           onPress={sendComment}
-          className="self-end"
         />
       </View>
     </BottomActionBar>

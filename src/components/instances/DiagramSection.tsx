@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
@@ -8,6 +8,7 @@ import { TONE_COLORS, useAppTheme, type ColorToken } from '../../theme';
 import { AppIcon, AppText, RowGroup, STATUS_TONES, type IconName } from '..';
 
 const MAX_FONT_SCALE = 2;
+const DIAGRAM_PADDING = 12;
 
 interface NodeAppearance {
   boxClass: string;
@@ -101,12 +102,23 @@ export function DiagramSection({ instance: { diagram } }: { instance: InstanceDe
     () => layOutDiagram(diagram, fontScale),
     [diagram, fontScale],
   );
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function centerCurrentNode(viewportWidth: number) {
+    const box = nodes.find(({ state }) => state === 'current')?.box;
+    if (!box) return;
+    const x = DIAGRAM_PADDING + box.left + (box.width - viewportWidth) / 2;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, x), animated: false });
+  }
+
   return (
     <RowGroup>
       <ScrollView
         horizontal
+        ref={scrollViewRef}
         tabIndex={0}
-        contentContainerStyle={{ flexGrow: 1, justifyContent: 'center', padding: 12 }}
+        onLayout={({ nativeEvent }) => centerCurrentNode(nativeEvent.layout.width)}
+        contentContainerStyle={{ flexGrow: 1, justifyContent: 'center', padding: DIAGRAM_PADDING }}
       >
         <View style={{ width, height }}>
           <Svg aria-hidden width={width} height={height}>

@@ -35,7 +35,7 @@ function GroupBars({ chart }: { chart: ReportChart }) {
       role="img"
       aria-label={`By ${chart.groupLabel}. ${groupTexts.join('; ')}`}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      className="-ml-2.5 -mr-3 mt-2 overflow-hidden"
+      className="-ml-1 -mr-3 mt-2 overflow-hidden"
       style={{ height: barsHeight }}
     >
       {width > 0 && (

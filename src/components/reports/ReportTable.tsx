@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { Animated, Pressable, View } from 'react-native';
 
 import type { FieldValues, Report, ReportColumn } from '../../api/api.types';
@@ -101,6 +102,8 @@ function ReportRow({ report, columnWidths, row }: Omit<TablePartProps, 'scrollX'
 }
 
 export function ReportTableBody({ report, columnWidths, scrollX }: TablePartProps) {
+  // A new scroll view starts at offset 0, and the header must match it.
+  useEffect(() => scrollX.setValue(0), [scrollX]);
   return (
     <View className="overflow-hidden rounded-b-card border border-t-0 border-border bg-surface">
       <Animated.ScrollView
