@@ -8,7 +8,7 @@ import {
   StateMessage,
 } from '../components';
 import { DocumentContent } from '../components/documents/DocumentContent';
-import { ProgressBar } from '../components/ProgressBar';
+import { FractionBar } from '../components/FractionBar';
 import { useDocumentFile } from '../hooks/useDocumentFile';
 import { useToastedAction } from '../hooks/useToastedAction';
 import { formatFileSize } from '../lib/attachmentText';
@@ -57,7 +57,7 @@ export function DocumentViewerScreen({ route: { params }, navigation }: AppScree
               title="Downloading"
               message={`${Math.round(progress * 100)}%`}
             >
-              <ProgressBar fraction={progress} label="Download progress" />
+              <FractionBar fraction={progress} label="Download progress" />
             </StateMessage>
           )}
         </ScreenScrollView>

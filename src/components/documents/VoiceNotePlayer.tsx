@@ -7,7 +7,7 @@ import { useVoicePlayback } from '../../hooks/useVoicePlayback';
 import { formatAudioTime } from '../../lib/attachmentText';
 import { AppText, IconButton, ListRow } from '..';
 import { ATTACHMENT_ICONS, useOpenAttachment } from '../values/AttachmentRows';
-import { ProgressBar } from '../ProgressBar';
+import { FractionBar } from '../FractionBar';
 
 interface VoiceNotePlayerProps {
   uri: string;
@@ -33,7 +33,7 @@ export function VoiceNotePlayer({ uri, title, durationSec, onOpen }: VoiceNotePl
         <AppText variant="cardTitle" numberOfLines={1} ellipsizeMode="middle">
           {title}
         </AppText>
-        {duration && <ProgressBar fraction={positionMs / durationMs} label="Playback position" />}
+        {duration && <FractionBar fraction={positionMs / durationMs} label="Playback position" />}
         <AppText variant="secondary" color="textMuted">
           {[position, duration].filter(Boolean).join(' / ')}
         </AppText>

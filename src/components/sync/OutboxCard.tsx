@@ -8,7 +8,7 @@ import type { OutboxItem } from '../../store/work/work.types';
 import { getUploadedFraction, listSubmittedAttachments } from '../../store/work/workSelectors';
 import { AppText } from '../AppText';
 import { NoticeBanner } from '../NoticeBanner';
-import { ProgressBar } from '../ProgressBar';
+import { FractionBar } from '../FractionBar';
 import { SurfaceCard } from '../SurfaceCard';
 import { StatusBadge } from '../ToneBadge';
 import { type CardAction, CardActions } from './CardActions';
@@ -69,7 +69,7 @@ function SendingStatus({ item }: { item: OutboxItem }) {
   const label = `Uploading ${uploadedCount + 1} of ${attachments.length} ${noun}`;
   return (
     <>
-      <ProgressBar fraction={getUploadedFraction(attachments, upload)} label={label} />
+      <FractionBar fraction={getUploadedFraction(attachments, upload)} label={label} />
       <StatusText>{label}</StatusText>
     </>
   );

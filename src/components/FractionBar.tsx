@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 /** A continuous bar. `fraction` runs from 0 to 1. */
-export function ProgressBar({ fraction, label }: { fraction: number; label: string }) {
+export function FractionBar({ fraction, label }: { fraction: number; label: string }) {
   const percent = Math.round(Math.min(1, fraction) * 100);
   return (
     <View
