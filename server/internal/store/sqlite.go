@@ -23,7 +23,8 @@ import (
 const SQLiteFileName = "countersign.db"
 
 const (
-	sqliteSettings = "_journal_mode=WAL&_synchronous=FULL&_foreign_keys=on&_busy_timeout=5000" +
+	// The busy timeout outlasts a large import in another process, and ends before the app's 20 s request timeout.
+	sqliteSettings = "_journal_mode=WAL&_synchronous=FULL&_foreign_keys=on&_busy_timeout=15000" +
 		"&_stmt_cache_size=128&_mutex=no"
 	sqliteWriteSettings = sqliteSettings + "&_txlock=immediate&_cache_size=-16384"
 	sqliteReadSettings  = sqliteSettings + "&_query_only=on&_cache_size=-8192"

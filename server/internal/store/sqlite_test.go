@@ -4,6 +4,7 @@ import (
 	"os"
 	"path/filepath"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -64,4 +65,20 @@ func TestOpenRefusesANewerSchema(t *testing.T) {
 	_, err := Open(t.Context(), Options{DataDir: dataDir})
 
 	assert.ErrorIs(t, err, ErrSchemaTooNew)
+}
+
+func TestWriteWaitsForALongTransactionOfAnotherProcess(t *testing.T) {
+	t.Parallel()
+	const importDuration = 6 * time.Second
+	dataDirectory := t.TempDir()
+	server, importer := openTestSQLite(t, dataDirectory), openTestSQLite(t, dataDirectory)
+	writeErrors := make(chan error, 1)
+
+	require.NoError(t, importer.Write(t.Context(), func(*Queries) error {
+		go func() { writeErrors <- server.Write(t.Context(), func(*Queries) error { return nil }) }()
+		time.Sleep(importDuration)
+		return nil
+	}))
+
+	assert.NoError(t, <-writeErrors)
 }
