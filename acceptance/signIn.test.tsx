@@ -1,6 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import axios from 'axios';
 
 import { ApiUser } from '../dev/testing/ApiUser';
+import type { DeviceSessionPage } from '../src/api/api.types';
 import { addConnection, closeApp, launchApp, openTab, pressButton, signIn, startServer } from './support/app';
 import {
   draftComment,
@@ -48,6 +50,36 @@ test('the version is checked again at sign-in', async () => {
 
   expect(await screen.findByText(/^Server version not supported/)).toBeOnTheScreen();
   expect(device.authorization.getRequestCount()).toBe(0);
+});
+
+test('leaving Sign-in while the server is slow opens no browser', async () => {
+  const server = await startServer();
+  const device = launchApp();
+  await addConnection(server.getUrl());
+  await screen.findByRole('button', { name: 'Sign in' });
+  await server.setFaults({ delayMs: 3000 });
+  await pressButton('Sign in');
+
+  await pressButton('Back');
+  // This request starts after the app's version check, so it ends after it.
+  await act(() => axios.get(`${server.getUrl()}/version`));
+
+  expect(device.authorization.getRequestCount()).toBe(0);
+});
+
+test('an offline sign-out ends the server’s session when the network returns', async () => {
+  const { server, device } = await launchWithApprovals([]);
+  const { client } = await ApiUser.signIn(server.getUrl(), MIRA);
+  const countSessions = async () => (await client.get<DeviceSessionPage>('/me/sessions')).data.items.length;
+  await act(async () => device.network.setConnected(false));
+  await askToSignOut();
+  await pressButton('Yes, sign out');
+  await screen.findByRole('button', { name: 'Sign in' });
+  expect(await countSessions()).toBe(2);
+
+  await act(async () => device.network.setConnected(true));
+
+  await waitFor(async () => expect(await countSessions()).toBe(1));
 });
 
 test('the session survives a restart', async () => {

@@ -166,6 +166,21 @@ paths:
         '204': { description: Done. }
         default: { $ref: '#/components/responses/Failure' }
 
+  /auth/revocations:
+    post:
+      operationId: revokeSessionByToken
+      tags: [auth]
+      summary: End the session of a revocation token, for a device that signed out offline
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Revocation' }
+      responses:
+        '204': { description: 'Done, also for an invalid token or an ended session.' }
+        default: { $ref: '#/components/responses/Failure' }
+
   /me:
     get:
       operationId: getProfile
@@ -882,6 +897,14 @@ components:
         expires_in: { type: integer }
         refresh_token: { type: string }
         biometric_key: { type: string }
+        revocation_token: { type: string, description: Can end this session and do nothing else. }
+
+    Revocation:
+      type: object
+      additionalProperties: false
+      required: [revocationToken]
+      properties:
+        revocationToken: { type: string }
 
     ReauthRequest:
       description: 'Holds either biometricKey, or code and codeVerifier.'

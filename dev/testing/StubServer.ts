@@ -26,7 +26,7 @@ export interface StubSocket {
   handlers: SocketHandlers;
 }
 
-const PUBLIC_ROUTES = ['GET /version', 'POST /auth/refresh'];
+const PUBLIC_ROUTES = ['GET /version', 'POST /auth/refresh', 'POST /auth/revocations'];
 const serversByUrl = new Map<string, StubServer>();
 
 export function createProblem(
@@ -89,6 +89,7 @@ export class StubServer {
       return { status: 400, body: { error: 'invalid_grant', error_description: 'The session has ended.' } };
     },
     'POST /auth/revoke': () => ({}),
+    'POST /auth/revocations': () => ({}),
     'POST /push/register': () => ({}),
     'DELETE /push/register': () => ({}),
     'GET /tasks': () => ({
@@ -116,7 +117,13 @@ export class StubServer {
     const [accessToken, refreshToken] = [`access-${this.grantCount}`, `refresh-${this.grantCount}`];
     this.accessTokens.set(accessToken, userId);
     this.refreshTokens.set(refreshToken, userId);
-    return { access_token: accessToken, refresh_token: refreshToken, token_type: 'Bearer', expires_in: 900 };
+    return {
+      access_token: accessToken,
+      refresh_token: refreshToken,
+      revocation_token: `revocation-${this.grantCount}`,
+      token_type: 'Bearer',
+      expires_in: 900,
+    };
   }
 
   expireAccessTokens(): void {

@@ -8,6 +8,7 @@ const EXPIRY_MARGIN_MS = 30_000;
 export interface SessionTokens {
   accessToken: string;
   refreshToken: string;
+  revocationToken?: string;
   /** Milliseconds since the epoch, by the device clock. */
   expiresAt: number;
 }
@@ -33,6 +34,7 @@ export function toSessionTokens(grant: TokenGrant): SessionTokens {
   return {
     accessToken: grant.access_token,
     refreshToken: grant.refresh_token,
+    revocationToken: grant.revocation_token,
     expiresAt: Date.now() + grant.expires_in * 1000,
   };
 }

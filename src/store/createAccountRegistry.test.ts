@@ -178,6 +178,14 @@ describe('editing a connection', () => {
     expect(getConnection()).toMatchObject({ name: 'Renamed', isSignedIn: true });
   });
 
+  it('refuses a sign-in that began at the previous address', async () => {
+    const signIn = device.runtime.registry.completeSignIn(account.connectionId, harbor.issueGrant('mira'));
+
+    await editAddress(northfield.url);
+
+    await expect(signIn).rejects.toThrow('changed during its sign-in');
+  });
+
   it('never sends the credentials to a new address', async () => {
     await editAddress(northfield.url);
     await device.restart();

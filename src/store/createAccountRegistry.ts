@@ -24,6 +24,7 @@ import {
   selectConnections,
 } from './app/connectionsSlice';
 import type { AppStore } from './app/createAppStore';
+import { revocationQueued, revocationSettled } from './app/revocationsSlice';
 import { getAccountPath, WORK_KEY_SUFFIX } from './persistence/storageKeys';
 import { countUnsentItems } from './work/workSelectors';
 import { workActions } from './work/workSlice';
@@ -109,16 +110,23 @@ export function createAccountRegistry(options: AccountRegistryOptions): AccountR
     await deleteSessionData(services, account);
   }
 
-  /** The device has forgotten `tokens`, so a failure leaves only a session that expires unused. */
+  /** Queues the revocation first, so that it is repeated if this attempt fails or the process ends. */
   async function revokeTokens(
-    account: Account,
+    { connectionId, serverUrl }: Account,
     tokens: SessionTokens | null,
     isSignOut: boolean,
   ): Promise<void> {
     if (!tokens) return;
-    const client = createDetachedClient({ serverUrl: account.serverUrl, isConnected, tokens });
-    if (isSignOut) await options.beforeRevoke(account.connectionId, client).catch(() => undefined);
-    await revokeSession(client).catch(() => undefined);
+    const { revocationToken } = tokens;
+    if (revocationToken)
+      appStore.dispatch(revocationQueued({ serverUrl, revocationToken, queuedAt: Date.now() }));
+    const client = createDetachedClient({ serverUrl, isConnected, tokens });
+    if (isSignOut) await options.beforeRevoke(connectionId, client).catch(() => undefined);
+    const isRevoked = await revokeSession(client).then(
+      () => true,
+      () => false,
+    );
+    if (isRevoked && revocationToken) appStore.dispatch(revocationSettled(revocationToken));
   }
 
   async function signOut(connectionId: string): Promise<void> {
@@ -176,6 +184,9 @@ export function createAccountRegistry(options: AccountRegistryOptions): AccountR
       const { serverUrl } = requireConnection(connectionId);
       const profile = await getProfile(createDetachedClient({ serverUrl, isConnected, tokens }));
       return runExclusively(async () => {
+        if (requireConnection(connectionId).serverUrl !== serverUrl) {
+          throw new Error(`The serverUrl of connection "${connectionId}" changed during its sign-in`);
+        }
         const account = await adoptTokens(connectionId, profile.id, tokens);
         updateConnection(connectionId, {
           isSignedIn: true,

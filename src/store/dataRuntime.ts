@@ -1,6 +1,7 @@
 import type { AppServices } from '../services/AppServices';
 import { type AppStore, createAppStore } from './app/createAppStore';
 import { type AccountRegistry, createAccountRegistry } from './createAccountRegistry';
+import { sendPendingRevocations } from './identity/sendPendingRevocations';
 import { createPushController, type PushController } from './live/createPushController';
 import { createPersistence, type Persistence } from './persistence/createPersistence';
 
@@ -55,6 +56,7 @@ async function openRuntime(services: AppServices): Promise<DataRuntime> {
   async function synchronize(): Promise<void> {
     await Promise.all([
       pushController.reconcile(),
+      sendPendingRevocations(appStore, registry.createPublicClient),
       ...registry.listAccounts().map((account) => account.synchronize()),
     ]);
   }

@@ -10,9 +10,10 @@ import (
 
 // Each kind of JWT has its own audience, so that one kind is never accepted as another.
 const (
-	audienceAccess    = "access"
-	audienceReauth    = "reauth"
-	audienceOIDCState = "oidc-state"
+	audienceAccess     = "access"
+	audienceReauth     = "reauth"
+	audienceRevocation = "revocation"
+	audienceOIDCState  = "oidc-state"
 )
 
 func (s *Service) newClaims(audience, subject string, lifetime time.Duration) jwt.RegisteredClaims {

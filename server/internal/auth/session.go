@@ -27,9 +27,10 @@ var ErrInvalidToken = problem.New(problem.CodeInvalidToken, "Your session has en
 
 // Tokens is the result of a sign-in or a refresh. BiometricKey is set by a sign-in only.
 type Tokens struct {
-	AccessToken  string
-	RefreshToken string
-	BiometricKey string
+	AccessToken     string
+	RefreshToken    string
+	RevocationToken string
+	BiometricKey    string
 }
 
 // CodeGrant holds the parameters of an authorization code exchange.
@@ -40,7 +41,7 @@ type CodeGrant struct {
 	DeviceName   string
 }
 
-type accessClaims struct {
+type sessionClaims struct {
 	jwt.RegisteredClaims
 	SessionID string `json:"sid"`
 }
@@ -48,7 +49,7 @@ type accessClaims struct {
 // Authenticate returns the caller that accessToken identifies. It reads the session, the user and
 // the groups on every call, so a sign-out or an administrator's change applies at once.
 func (s *Service) Authenticate(ctx context.Context, accessToken string) (Caller, error) {
-	var claims accessClaims
+	var claims sessionClaims
 	if !s.parseJWT(accessToken, audienceAccess, &claims) {
 		return Caller{}, ErrInvalidToken
 	}
@@ -171,13 +172,17 @@ func requireEnabledUser(queries *store.Queries, userID string) error {
 }
 
 func (s *Service) issueTokens(queries *store.Queries, session store.Session, parentHash string) (Tokens, error) {
-	accessToken, err := s.signJWT(accessClaims{s.newClaims(audienceAccess, session.UserID, AccessTokenLifetime), session.ID})
+	accessToken, err := s.signJWT(sessionClaims{s.newClaims(audienceAccess, session.UserID, AccessTokenLifetime), session.ID})
+	if err != nil {
+		return Tokens{}, err
+	}
+	revocationToken, err := s.signRevocationToken(session)
 	if err != nil {
 		return Tokens{}, err
 	}
 	refreshToken := generateSecret()
 	err = queries.CreateRefreshToken(&store.RefreshToken{Hash: hashSecret(refreshToken), ParentHash: parentHash, SessionID: session.ID})
-	return Tokens{AccessToken: accessToken, RefreshToken: refreshToken}, err
+	return Tokens{AccessToken: accessToken, RefreshToken: refreshToken, RevocationToken: revocationToken}, err
 }
 
 func normalizeDeviceName(name string) string {

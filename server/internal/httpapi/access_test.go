@@ -62,6 +62,10 @@ func buildAccessRules(o *organization) map[string]accessRule {
 		"authorize":     {query: apitest.NewAuthorizationParameters().Encode(), expected: publicAccess},
 		"exchangeCode":  {body: newCodeGrant, expected: publicAccess},
 		"refreshTokens": {body: url.Values{"grant_type": {"refresh_token"}, "refresh_token": {o.zoe.RefreshToken}}, expected: publicAccess},
+		"revokeSessionByToken": {
+			body:     object{"revocationToken": "unknown"},
+			expected: accessStatuses{http.StatusNoContent, http.StatusNoContent, http.StatusNoContent},
+		},
 
 		"reauthenticate":        {body: newReauth, expected: allowSignedIn(http.StatusOK)},
 		"revokeSession":         {expected: allowSignedIn(http.StatusNoContent)},

@@ -63,6 +63,11 @@ func (h *handlers) RevokeSession(ctx context.Context, _ api.RevokeSessionRequest
 	return api.RevokeSession204Response{}, h.Auth.EndSession(ctx, caller, caller.SessionID)
 }
 
+func (h *handlers) RevokeSessionByToken(ctx context.Context, request api.RevokeSessionByTokenRequestObject) (api.RevokeSessionByTokenResponseObject, error) {
+	ctx, _ = unwrapContext(ctx)
+	return api.RevokeSessionByToken204Response{}, h.Auth.RevokeSession(ctx, request.Body.RevocationToken)
+}
+
 func checkGrant(expectedGrantType, grantType, clientID string, requiredValues ...string) (failure api.OAuthFailureJSONResponse, isInvalid bool) {
 	switch {
 	case grantType != "" && grantType != expectedGrantType:
@@ -82,10 +87,11 @@ func newOAuthFailure(code api.OAuthErrorError, description string) api.OAuthFail
 
 func toTokenGrant(tokens auth.Tokens) api.TokenGrant {
 	return api.TokenGrant{
-		AccessToken:  tokens.AccessToken,
-		TokenType:    "Bearer",
-		ExpiresIn:    int(auth.AccessTokenLifetime.Seconds()),
-		RefreshToken: tokens.RefreshToken,
-		BiometricKey: omitZero(tokens.BiometricKey),
+		AccessToken:     tokens.AccessToken,
+		TokenType:       "Bearer",
+		ExpiresIn:       int(auth.AccessTokenLifetime.Seconds()),
+		RefreshToken:    tokens.RefreshToken,
+		BiometricKey:    omitZero(tokens.BiometricKey),
+		RevocationToken: &tokens.RevocationToken,
 	}
 }

@@ -171,6 +171,39 @@ func TestRevokeEndsOnlyTheCallingSession(t *testing.T) {
 	apitest.RequireStatus(t, tablet.Get("/me"), http.StatusOK)
 }
 
+func postRevocation(t *testing.T, server *apitest.Server, token string) {
+	t.Helper()
+	apitest.RequireStatus(t, server.Anonymous.Post("/auth/revocations", api.Revocation{RevocationToken: token}), http.StatusNoContent)
+}
+
+func TestRevocationTokenEndsOnlyItsSessionDaysLater(t *testing.T) {
+	server, phone := newSignedInUser(t)
+	tablet := phone.NewSession()
+	grant := refreshTokens(t, server, phone.RefreshToken)
+	server.AdvanceClock(29 * oneDay)
+
+	postRevocation(t, server, *grant.RevocationToken)
+
+	requireOAuthError(t, postRefresh(server, grant.RefreshToken), "invalid_grant")
+	apitest.RequireStatus(t, postRefresh(server, tablet.RefreshToken), http.StatusOK)
+}
+
+func TestRevocationTokenIsNotAnAccessToken(t *testing.T) {
+	server, mira := newSignedInUser(t)
+
+	grant := refreshTokens(t, server, mira.RefreshToken)
+
+	requireSignedOut(t, mira.WithAccessToken(*grant.RevocationToken))
+}
+
+func TestOtherTokenRevokesNothing(t *testing.T) {
+	server, mira := newSignedInUser(t)
+
+	postRevocation(t, server, mira.GetReauthToken("submission-1"))
+
+	apitest.RequireStatus(t, mira.Get("/me"), http.StatusOK)
+}
+
 func TestDeleteExpiredKeepsLiveSessions(t *testing.T) {
 	server, expired := newSignedInUser(t)
 	server.AdvanceClock(30 * oneDay)

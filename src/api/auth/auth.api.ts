@@ -35,3 +35,7 @@ export function reauthenticate(client: ApiClient, request: ReauthRequest): Promi
 export function revokeSession(client: ApiClient): Promise<void> {
   return postJson(client, '/auth/revoke');
 }
+
+export function revokeSessionByToken(client: ApiClient, revocationToken: string): Promise<void> {
+  return postJson(client, '/auth/revocations', { revocationToken });
+}

@@ -1,23 +1,31 @@
 import { useBiometricSession } from '../../../context/BiometricSessionContext';
-import { useAccountRegistry, useAppDispatch } from '../../../context/DataContext';
+import { useDataRuntime } from '../../../context/DataContext';
 import { useServices } from '../../../context/ServicesContext';
 import type { ReauthRequest } from '../../api/api.types';
 import { toApiError } from '../../api/ApiError';
 import { exchangeCode, reauthenticate } from '../../api/auth/auth.api';
 import { DisplayableError } from '../../lib/DisplayableError';
-import { type Connection, connectionUpdated } from '../../store/app/connectionsSlice';
+import { type Connection, connectionUpdated, selectActiveConnection } from '../../store/app/connectionsSlice';
 import { checkServerVersion } from '../../store/identity/checkServerVersion';
 
 /** The three ways to prove an identity to a server. Each rejects with an error for `useAsyncAction`. */
 export function useCredentialChecks() {
   const { appInfo, authorization, biometrics } = useServices();
-  const registry = useAccountRegistry();
+  const { appStore, registry } = useDataRuntime();
   const session = useBiometricSession();
-  const dispatch = useAppDispatch();
+  const { dispatch } = appStore;
+
+  /** The user can leave, edit or delete a connection while its server is answering. */
+  function isStillActive({ id, serverUrl }: Connection): boolean {
+    const activeConnection = selectActiveConnection(appStore.getState());
+    return activeConnection?.id === id && activeConnection.serverUrl === serverUrl;
+  }
 
   /** Checks the server's version, then shows its sign-in page. Resolves to null when that is closed. */
-  async function requestAuthorizationCode({ id, serverUrl, userEmail }: Connection) {
+  async function requestAuthorizationCode(connection: Connection) {
+    const { id, serverUrl, userEmail } = connection;
     const { version } = await checkServerVersion(registry.createPublicClient(serverUrl));
+    if (!isStillActive(connection)) return null;
     dispatch(connectionUpdated({ id, changes: { serverVersion: version } }));
     return authorization.authorize({ serverUrl, loginHint: userEmail }).catch(() => {
       throw new DisplayableError('Signing in didn’t finish. Please try again.');
@@ -47,6 +55,7 @@ export function useCredentialChecks() {
       device_name: appInfo.deviceName,
     });
     const { status } = await biometrics.getCapability();
+    if (!isStillActive(connection)) return;
     // Unlocking first avoids a prompt between the two steps. A signed-in connection must wait,
     // because the new tokens may belong to another user.
     if (!connection.isSignedIn) session.markUnlocked(id);
