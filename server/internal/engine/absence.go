@@ -12,7 +12,7 @@ import (
 
 const maxAbsenceYears = 5
 
-// Absence gives a substitute access to a user's own tasks. StartsOn and EndsOn
+// Absence gives a substitute access to a user's tasks. StartsOn and EndsOn
 // are calendar days in Location, both included; only their date counts.
 type Absence struct {
 	Substitute Person

@@ -29,17 +29,17 @@ func (a assignment) getName() string {
 	return a.candidates[0].DisplayName
 }
 
-// listRecipientIDs returns the users to notify. A substitute covers a user's
-// own tasks only, because a group task has the other members.
+// listRecipientIDs returns the candidates and their substitutes, each once.
 func (a assignment) listRecipientIDs() []string {
 	var ids []string
 	for _, candidate := range a.candidates {
 		ids = append(ids, candidate.UserID)
-		if candidate.SubstituteID != "" && a.assignee.GetUserID() != "" {
+		if candidate.SubstituteID != "" {
 			ids = append(ids, candidate.SubstituteID)
 		}
 	}
-	return ids
+	slices.Sort(ids)
+	return slices.Compact(ids)
 }
 
 // splitByUser returns one assignment for each candidate.
@@ -206,17 +206,10 @@ func (tx *transaction) transferTask(task *store.Task, target assignment, kind st
 
 // listHolderIDs returns the users who are expected to answer an open task.
 func (tx *transaction) listHolderIDs(task *store.Task) ([]string, error) {
+	assignee := task.Assignee
 	if task.ClaimedByID != "" {
-		return []string{task.ClaimedByID}, nil
+		assignee = store.NewUserAssignee(task.ClaimedByID)
 	}
-	holders, err := tx.findAssignment(task, task.Assignee)
+	holders, err := tx.findAssignment(task, assignee)
 	return holders.listRecipientIDs(), err
-}
-
-// getAbsentUserID returns the user for whom userID holds an accessible task as a substitute, or "".
-func getAbsentUserID(task *store.Task, userID string) string {
-	if assigneeID := task.Assignee.GetUserID(); assigneeID != userID {
-		return assigneeID
-	}
-	return ""
 }

@@ -72,7 +72,7 @@ func (e *Engine) ListTasks(ctx context.Context, caller auth.Caller, request Inbo
 	if err != nil {
 		return Inbox{}, err
 	}
-	page := cutPage(rows, request.PageRequest, func(row store.Task) store.Position {
+	page := cutPage(rows, request.PageRequest, func(row store.ViewedTask) store.Position {
 		return store.Position{Time: row.DueAt, ID: row.ID}
 	})
 	tasks, err := e.describeTasks(q, viewer, page.Items)
@@ -89,7 +89,7 @@ func (e *Engine) GetTask(ctx context.Context, caller auth.Caller, taskID string)
 	if err != nil {
 		return Task{}, err
 	}
-	tasks, err := e.describeTasks(q, viewer, []store.Task{row})
+	tasks, err := e.describeTasks(q, viewer, []store.ViewedTask{row})
 	if err != nil {
 		return Task{}, err
 	}
@@ -103,10 +103,10 @@ func (e *Engine) GetTask(ctx context.Context, caller auth.Caller, taskID string)
 	return tasks[0], nil
 }
 
-func (e *Engine) describeTasks(q *store.Queries, viewer store.Viewer, rows []store.Task) ([]Task, error) {
+func (e *Engine) describeTasks(q *store.Queries, viewer store.Viewer, rows []store.ViewedTask) ([]Task, error) {
 	userIDs := make([]string, 0, 2*len(rows))
 	for index := range rows {
-		userIDs = append(userIDs, rows[index].ClaimedByID, getAbsentUserID(&rows[index], viewer.UserID))
+		userIDs = append(userIDs, rows[index].ClaimedByID, rows[index].AbsentUserID)
 	}
 	users, err := q.GetUserSummaries(userIDs)
 	if err != nil {
@@ -120,11 +120,11 @@ func (e *Engine) describeTasks(q *store.Queries, viewer store.Viewer, rows []sto
 			return nil, err
 		}
 		tasks[index] = Task{
-			Task:       row,
+			Task:       &row.Task,
 			Version:    version,
 			IsOverdue:  row.DueAt.Before(viewer.Now),
 			ClaimedBy:  directory(users).findPerson(row.ClaimedByID),
-			OnBehalfOf: directory(users).findPerson(getAbsentUserID(row, viewer.UserID)),
+			OnBehalfOf: directory(users).findPerson(row.AbsentUserID),
 		}
 	}
 	return tasks, nil

@@ -20,7 +20,7 @@ type Remark struct {
 }
 
 // AddComment comments on an instance that caller may see in full, and notifies
-// its participants and current assignees.
+// its participants, current assignees and earlier commenters.
 func (e *Engine) AddComment(ctx context.Context, caller auth.Caller, remark Remark) (Comment, error) {
 	text := strings.TrimSpace(remark.Text)
 	record, err := e.runCommand(ctx, caller, remark.ID, []any{"comment", remark.InstanceID, text}, func(tx *transaction) error {
@@ -42,17 +42,44 @@ func (e *Engine) AddComment(ctx context.Context, caller auth.Caller, remark Rema
 }
 
 func (tx *transaction) notifyOfComment(text string) error {
-	var assignees []store.Assignee
-	for _, task := range tx.listOpenTasks() {
-		assignees = append(assignees, task.Assignee)
-	}
-	userIDs, err := tx.q.ListAudienceIDs(tx.instance.ID, assignees, tx.now)
+	userIDs, err := tx.q.ListParticipantIDs(tx.instance.ID)
 	if err != nil {
 		return err
 	}
-	userIDs = slices.DeleteFunc(userIDs, func(userID string) bool { return userID == tx.actor.UserID })
+	for _, task := range tx.listOpenTasks() {
+		holderIDs, err := tx.listHolderIDs(task)
+		if err != nil {
+			return err
+		}
+		userIDs = append(userIDs, holderIDs...)
+	}
+	commenterIDs, err := tx.listCommenterIDs()
+	if err != nil {
+		return err
+	}
+	userIDs = slices.DeleteFunc(append(userIDs, commenterIDs...), func(userID string) bool { return userID == tx.actor.UserID })
+	slices.Sort(userIDs)
 	body := tx.actor.DisplayName + ": " + formatExcerpt(text)
-	return tx.notify(tx.newNotifications(userIDs, store.NotificationCommentAdded, nil, body))
+	return tx.notify(tx.newNotifications(slices.Compact(userIDs), store.NotificationCommentAdded, nil, body))
+}
+
+// listCommenterIDs returns the authors of the instance's comments who may still see it.
+func (tx *transaction) listCommenterIDs() ([]string, error) {
+	authorIDs, err := tx.q.ListCommentAuthorIDs(tx.instance.ID)
+	if err != nil {
+		return nil, err
+	}
+	var ids []string
+	for _, authorID := range authorIDs {
+		canView, err := tx.q.CanViewInstance(store.Viewer{UserID: authorID, Now: tx.now}, tx.instance.ID)
+		if err != nil {
+			return nil, err
+		}
+		if canView {
+			ids = append(ids, authorID)
+		}
+	}
+	return ids, nil
 }
 
 // WithdrawInstance ends an active instance that caller started.

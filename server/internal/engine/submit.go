@@ -126,10 +126,10 @@ func (tx *transaction) completeTask(submission Submission, confirmedBy string) e
 		return err
 	}
 	answer.entry.Kind = store.EntryCompleted
-	if answer.entry.OnBehalfOfName, err = tx.recordSubstitution(task); err != nil {
+	if answer.entry.OnBehalfOfName, err = tx.recordSubstitution(task.AbsentUserID); err != nil {
 		return err
 	}
-	if err := tx.closeTask(task, answer.path.ID); err != nil {
+	if err := tx.closeTask(&task.Task, answer.path.ID); err != nil {
 		return err
 	}
 	if answer.path == answer.step.Paths[0] && len(tx.listOpenTasks()) > 0 {
@@ -142,9 +142,8 @@ func (tx *transaction) completeTask(submission Submission, confirmedBy string) e
 }
 
 // recordSubstitution returns the name of the absent user for whom the actor
-// answers task, or "". The absent user becomes a participant.
-func (tx *transaction) recordSubstitution(task *store.Task) (string, error) {
-	absentUserID := getAbsentUserID(task, tx.actor.UserID)
+// answers, or "" if absentUserID is. The absent user becomes a participant.
+func (tx *transaction) recordSubstitution(absentUserID string) (string, error) {
 	if absentUserID == "" {
 		return "", nil
 	}
@@ -172,6 +171,11 @@ func (tx *transaction) acceptAnswer(submission Submission, confirmedBy string) (
 	}
 	if len(fieldErrors) > 0 {
 		return nil, tx.newValidationError(fieldErrors)
+	}
+	if field := tx.version.FindBlockingField(step, tx.actor.Groups, applied.Values); field != nil && path.RequiresValidation {
+		return nil, problem.Newf(problem.CodeValidationFailed,
+			"This step needs “%s”, which you are not allowed to fill in. Have the task passed to someone in %s.",
+			field.Label, strings.Join(field.ViewGroups, " or "))
 	}
 	if err := tx.checkPeople(applied.Values); err != nil {
 		return nil, err

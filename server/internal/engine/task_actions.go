@@ -8,8 +8,9 @@ import (
 	"countersign/internal/auth"
 	"countersign/internal/problem"
 	"countersign/internal/store"
-	"countersign/internal/workflow"
 )
+
+var errHeldAsSubstitute = problem.New(problem.CodeForbidden, "You hold this task as a substitute, so you can only answer it.")
 
 // Transfer gives a task to another user.
 type Transfer struct {
@@ -40,8 +41,11 @@ func (e *Engine) setClaimant(ctx context.Context, caller auth.Caller, taskID, cl
 		if task.Assignee.GetGroupName() == "" {
 			return problem.New(problem.CodeValidationFailed, "Only a group task can be claimed or released.")
 		}
+		if task.AbsentUserID != "" {
+			return errHeldAsSubstitute
+		}
 		task.ClaimedByID = claimantID
-		return tx.q.UpdateTask(task)
+		return tx.q.UpdateTask(&task.Task)
 	})
 }
 
@@ -53,8 +57,8 @@ func (e *Engine) DelegateTask(ctx context.Context, caller auth.Caller, transfer 
 		if err != nil {
 			return err
 		}
-		if getAbsentUserID(task, caller.UserID) != "" {
-			return problem.New(problem.CodeForbidden, "You hold this task as a substitute, so you cannot pass it on.")
+		if task.AbsentUserID != "" {
+			return errHeldAsSubstitute
 		}
 		if transfer.UserID == caller.UserID {
 			return newFieldError("userId", "Choose someone other than yourself")
@@ -62,7 +66,7 @@ func (e *Engine) DelegateTask(ctx context.Context, caller auth.Caller, transfer 
 		if err := checkComment("note", transfer.Comment, false); err != nil {
 			return err
 		}
-		return tx.transferToUser(task, transfer, store.EntryDelegated)
+		return tx.transferToUser(&task.Task, transfer, store.EntryDelegated)
 	})
 	return err
 }
@@ -121,19 +125,14 @@ func (tx *transaction) transferToUser(task *store.Task, transfer Transfer, kind 
 }
 
 // checkRequiredFieldAccess refuses a user whose form would lack a required
-// viewGroups field, because the step would then finish without its value.
+// viewGroups field, because they could not finish the step.
 func (tx *transaction) checkRequiredFieldAccess(task *store.Task, userID string) error {
 	groups, err := tx.q.ListUserGroups(userID)
 	if err != nil {
 		return err
 	}
-	step := tx.version.FindStep(task.StepID)
-	for _, field := range tx.version.Fields {
-		isShown := field.VisibleWhen == nil || field.VisibleWhen.Matches(tx.values)
-		isMissing := isShown && step.Fields[field.Key] == workflow.ModeRequired && tx.values[field.Key] == nil
-		if isMissing && !field.CanView(groups) {
-			return newFieldError("userId", "This person is not allowed to fill in “"+field.Label+"”")
-		}
+	if field := tx.version.FindBlockingField(tx.version.FindStep(task.StepID), groups, tx.values); field != nil {
+		return newFieldError("userId", "This person is not allowed to fill in “"+field.Label+"”")
 	}
 	return nil
 }
@@ -147,17 +146,17 @@ func isOwner(caller auth.Caller, instance *store.Instance) bool {
 }
 
 // getOpenTask returns an open task that viewer may answer, or the reason why there is none.
-func getOpenTask(q *store.Queries, viewer store.Viewer, taskID string) (store.Task, error) {
+func getOpenTask(q *store.Queries, viewer store.Viewer, taskID string) (store.ViewedTask, error) {
 	task, err := q.GetTask(viewer, taskID)
 	switch {
 	case err != nil:
-		return store.Task{}, replaceNotFound(err, errTaskNotFound)
+		return store.ViewedTask{}, replaceNotFound(err, errTaskNotFound)
 	case !task.IsAccessible && task.ClosedByID != viewer.UserID && task.Assignee.GetUserID() != viewer.UserID:
-		return store.Task{}, errTaskNotFound
+		return store.ViewedTask{}, errTaskNotFound
 	case !task.IsOpen():
-		return store.Task{}, newTaskClosedError(q, &task.Task)
+		return store.ViewedTask{}, newTaskClosedError(q, &task.Task)
 	}
-	return task.Task, nil
+	return task, nil
 }
 
 func newTaskClosedError(q *store.Queries, task *store.Task) error {

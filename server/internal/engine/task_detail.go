@@ -121,7 +121,7 @@ func (e *Engine) buildTaskDetail(q *store.Queries, caller auth.Caller, task Task
 		StartedAt:   instance.StartedAt,
 		Progress:    calculateProgress(version, instance, version.FilterValues(caller.Groups, storedValues)),
 		LastEntry:   lastEntry,
-		CanClaim:    task.Assignee.GetGroupName() != "" && task.ClaimedBy == nil,
+		CanClaim:    task.Assignee.GetGroupName() != "" && task.ClaimedBy == nil && task.OnBehalfOf == nil,
 		CanRelease:  isClaimedByCaller,
 		CanDelegate: task.OnBehalfOf == nil && (task.ClaimedBy == nil || isClaimedByCaller),
 		personIDs:   listPersonIDs(version, values, lastEntry),

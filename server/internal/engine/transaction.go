@@ -56,8 +56,7 @@ func (e *Engine) newTransaction(q *store.Queries, actor auth.Caller) *transactio
 
 // publishChange only logs a failure: the write is committed, and clients catch up on their next sync.
 func (e *Engine) publishChange(ctx context.Context, tx *transaction) {
-	assignees := append(tx.affectedAssignees, store.NewGroupAssignee(tx.instance.OwnerGroup))
-	userIDs, err := e.options.Store.Read(ctx).ListAudienceIDs(tx.instance.ID, assignees, tx.now)
+	userIDs, err := e.options.Store.Read(ctx).ListAudienceIDs(tx.instance, tx.affectedAssignees, tx.now)
 	if err != nil {
 		slog.ErrorContext(ctx, "list the audience of a change", "instanceId", tx.instance.ID, "error", err)
 	}
@@ -93,7 +92,7 @@ func (tx *transaction) lockTask(taskID string) (*store.ViewedTask, error) {
 }
 
 // lockOwnTask is lockTask for an open task that the actor may answer now.
-func (tx *transaction) lockOwnTask(taskID string) (*store.Task, error) {
+func (tx *transaction) lockOwnTask(taskID string) (*store.ViewedTask, error) {
 	task, err := tx.lockTask(taskID)
 	if err != nil {
 		return nil, err
@@ -102,10 +101,10 @@ func (tx *transaction) lockOwnTask(taskID string) (*store.Task, error) {
 		_, err := getOpenTask(tx.q, tx.getViewer(), taskID)
 		return nil, cmp.Or[error](err, errTaskNotFound)
 	}
-	if task.ClaimedByID != "" && task.ClaimedByID != tx.actor.UserID {
+	if task.ClaimedByID != "" && task.ClaimedByID != tx.actor.UserID && task.ClaimedByID != task.AbsentUserID {
 		return nil, newTaskClaimedError(tx.q, &task.Task)
 	}
-	return &task.Task, nil
+	return task, nil
 }
 
 func (tx *transaction) loadInstance(instance *store.Instance) (err error) {

@@ -141,3 +141,110 @@ func TestSubstituteForTwoMembersGivesOneParallelApproval(t *testing.T) {
 
 	o.requireNotFound(o.otto.Post("/submissions", newAnswer(o.otto, priyaTask, "approve")))
 }
+
+func TestSubstituteAnswersAGroupTaskForAnAbsentMember(t *testing.T) {
+	o := newOrganization(t)
+	task := o.startFinanceCheck()
+	o.setAbsence(o.priya, o.otto)
+
+	o.answerTask(o.otto, o.findTask(o.otto, task.InstanceID), "approve")
+
+	assert.Equal(t, new("Priya Nair"), o.getLastEntry(task.InstanceID).OnBehalfOfName)
+}
+
+func TestSubstituteAnswersATaskThatTheAbsentUserClaimed(t *testing.T) {
+	o := newOrganization(t)
+	task := o.claimFinanceCheck()
+	o.setAbsence(o.zoe, o.priya)
+
+	o.answerTask(o.priya, task, "approve")
+
+	assert.Equal(t, new("Zoe Park"), o.getLastEntry(task.InstanceID).OnBehalfOfName)
+}
+
+func TestSubstituteInTheSameGroupAnswersAsAMember(t *testing.T) {
+	o := newOrganization(t)
+	o.setAbsence(o.priya, o.zoe)
+	task := o.startFinanceCheck()
+
+	o.answerTask(o.zoe, task, "approve")
+
+	assert.Nil(t, o.getLastEntry(task.InstanceID).OnBehalfOfName)
+}
+
+func TestSubstituteInTheSameGroupIsNotifiedOnce(t *testing.T) {
+	o := newOrganization(t)
+	o.setAbsence(o.priya, o.zoe)
+
+	o.startFinanceCheck()
+
+	assert.Equal(t, []string{"taskAssigned"}, o.listNotificationKinds(o.zoe))
+}
+
+func TestSubstituteDoesNotGetATaskThatAnotherMemberClaimed(t *testing.T) {
+	o := newOrganization(t)
+	o.setAbsence(o.priya, o.otto)
+
+	task := o.claimFinanceCheck()
+
+	o.requireNotFound(o.otto.Get("/tasks/" + task.ID))
+}
+
+func TestSubstituteForTwoMembersCountsTheirGroupTaskOnce(t *testing.T) {
+	o := newOrganization(t)
+	o.setAbsence(o.zoe, o.otto)
+	o.setAbsence(o.priya, o.otto)
+
+	o.startFinanceCheck()
+
+	assert.Equal(t, 1, o.getInbox(o.otto, "").TotalCount)
+}
+
+func TestSubstitutesInboxOmitsATaskThatAnotherMemberClaimed(t *testing.T) {
+	o := newOrganization(t)
+	o.setAbsence(o.priya, o.otto)
+	o.startFinanceCheck()
+
+	o.claimFinanceCheck()
+
+	assert.Len(t, o.getInbox(o.otto, "").Items, 1)
+}
+
+func TestSubstituteCannotClaim(t *testing.T) {
+	o := newOrganization(t)
+	task := o.startFinanceCheck()
+	o.setAbsence(o.priya, o.otto)
+
+	apitest.RequireProblem(t, o.otto.Post("/tasks/"+task.ID+"/claim", nil), http.StatusForbidden, "forbidden")
+}
+
+func TestSubstituteOfTheInitiatorDoesNotGetTheirGroupTask(t *testing.T) {
+	o := newOrganization(t)
+	o.setAbsence(o.zoe, o.otto)
+	instanceID := o.submit(o.zoe, newPurchaseSubmission(object{"total": 6000})).InstanceID
+
+	o.answerTask(o.mira, o.findTask(o.mira, instanceID), "approve")
+
+	assert.Empty(t, o.getInbox(o.otto, "").Items)
+}
+
+func TestSubstituteOfADisabledMemberLosesTheGroupsTasks(t *testing.T) {
+	o := newOrganization(t)
+	o.startFinanceCheck()
+	o.setAbsence(o.priya, o.otto)
+
+	o.disableUser(o.priya)
+
+	assert.Empty(t, o.getInbox(o.otto, "").Items)
+}
+
+func TestSubstituteCannotSkipARequiredRestrictedField(t *testing.T) {
+	o := newOrganization(t)
+	o.applyWorkflow("contract", "subject: editable, margin: readOnly", "subject: editable, margin: required")
+	o.setAbsence(o.zoe, o.otto)
+	task, _ := o.startBoardApproval()
+
+	response := o.otto.Post("/submissions", newAnswer(o.otto, task, "approve"))
+
+	assert.Contains(t, apitest.RequireProblem(t, response, http.StatusUnprocessableEntity, "validation_failed").Detail, "Margin")
+}

@@ -271,3 +271,42 @@ func TestReportViewerCannotComment(t *testing.T) {
 
 	o.requireNotFound(postComment(o.ada, o.startReview().InstanceID, "c1", "Hello"))
 }
+
+func TestReplyNotifiesAnOwnerWhoCommented(t *testing.T) {
+	o := newOrganization(t)
+	task := o.startPurchase()
+	apitest.RequireStatus(t, postComment(o.ben, task.InstanceID, "c1", "Which model?"), http.StatusCreated)
+
+	apitest.RequireStatus(t, postComment(o.tomas, task.InstanceID, "c2", "The short one"), http.StatusCreated)
+
+	assert.Equal(t, []string{"commentAdded"}, o.listNotificationKinds(o.ben))
+}
+
+func TestReplyDoesNotReachACommenterWhoLostAccess(t *testing.T) {
+	o := newOrganization(t)
+	task := o.startPurchase()
+	apitest.RequireStatus(t, postComment(o.ben, task.InstanceID, "c1", "Which model?"), http.StatusCreated)
+	o.setGroups(o.ben, "staff")
+
+	apitest.RequireStatus(t, postComment(o.tomas, task.InstanceID, "c2", "The short one"), http.StatusCreated)
+
+	assert.Empty(t, o.listNotificationKinds(o.ben))
+}
+
+func TestAssigneeOutsideViewGroupsCannotSkipARequiredField(t *testing.T) {
+	o := newOrganization(t)
+	o.applyWorkflow("contract", "files: editable, margin: readOnly", "files: editable, margin: required")
+
+	response := o.mira.Post("/submissions", newAnswer(o.mira, o.startReview(), "approve"))
+
+	assert.Contains(t, apitest.RequireProblem(t, response, http.StatusUnprocessableEntity, "validation_failed").Detail, "Margin")
+}
+
+func TestAssigneeOutsideViewGroupsAnswersOnceTheRequiredFieldHasAValue(t *testing.T) {
+	o := newOrganization(t)
+	o.applyWorkflow("contract", "files: editable, margin: readOnly", "files: editable, margin: required")
+
+	result := o.answerTask(o.mira, o.startReview(object{"margin": 12}), "approve")
+
+	assert.Equal(t, "Board approval", o.getInstance(o.ben, result.InstanceID).CurrentStep)
+}

@@ -77,9 +77,25 @@ func (q *Queries) scopeInstances(viewer Viewer, filter InstanceFilter) (query *g
 	return query, "participants.started_at", "participants.instance_id"
 }
 
-// ListAudienceIDs returns the enabled users among the participants of an
-// instance, the users whom assignees name, and their substitutes.
-func (q *Queries) ListAudienceIDs(instanceID string, assignees []Assignee, now time.Time) ([]string, error) {
+// ListParticipantIDs returns the enabled users who have acted on an instance.
+func (q *Queries) ListParticipantIDs(instanceID string) ([]string, error) {
+	var ids []string
+	err := q.db.Raw(`SELECT id FROM users WHERE NOT disabled AND id IN (SELECT user_id FROM participants WHERE instance_id = ?)`,
+		instanceID).Scan(&ids).Error
+	return ids, err
+}
+
+// ListCommentAuthorIDs returns the enabled users who have commented on an instance.
+func (q *Queries) ListCommentAuthorIDs(instanceID string) ([]string, error) {
+	var ids []string
+	err := q.db.Raw(`SELECT id FROM users WHERE NOT disabled AND id IN (SELECT author_id FROM comments WHERE instance_id = ?)`,
+		instanceID).Scan(&ids).Error
+	return ids, err
+}
+
+// ListAudienceIDs returns the enabled users whom a change to instance concerns:
+// its participants and owners, and the users of assignees with their substitutes.
+func (q *Queries) ListAudienceIDs(instance *Instance, assignees []Assignee, now time.Time) ([]string, error) {
 	var userIDs, groupNames []string
 	for _, assignee := range assignees {
 		if userID := assignee.GetUserID(); userID != "" {
@@ -89,11 +105,13 @@ func (q *Queries) ListAudienceIDs(instanceID string, assignees []Assignee, now t
 		}
 	}
 	var ids []string
-	err := q.db.Raw(`SELECT id FROM users WHERE NOT disabled AND id IN (
-		SELECT user_id FROM participants WHERE instance_id = ?
-		UNION ALL SELECT user_id FROM user_groups WHERE group_name IN ?
-		UNION ALL SELECT id FROM users WHERE id IN ?
-		UNION ALL SELECT substitute_id FROM absences WHERE user_id IN ? AND starts_at <= ? AND ends_at > ?)`,
-		instanceID, groupNames, userIDs, userIDs, now, now).Scan(&ids).Error
+	err := q.db.Raw(`WITH holders AS (
+			SELECT id AS user_id FROM users WHERE id IN ? UNION ALL SELECT user_id FROM user_groups WHERE group_name IN ?)
+		SELECT id FROM users WHERE NOT disabled AND id IN (
+			SELECT user_id FROM participants WHERE instance_id = ?
+			UNION ALL SELECT user_id FROM user_groups WHERE group_name = ?
+			UNION ALL SELECT user_id FROM holders
+			UNION ALL SELECT substitute_id FROM absences WHERE user_id IN (SELECT user_id FROM holders) AND starts_at <= ? AND ends_at > ?)`,
+		userIDs, groupNames, instance.ID, instance.OwnerGroup, now, now).Scan(&ids).Error
 	return ids, err
 }

@@ -53,7 +53,7 @@ func TestRequestQueriesUseTheirIndex(t *testing.T) {
 		run           func(*Queries) (any, error)
 	}{
 		{"INDEX tasks_open_by_assignee", func(q *Queries) (any, error) {
-			return q.ListInboxTasks(viewer, InboxFilter{Assignees: []Assignee{"user:a", "group:b"}, After: after, Limit: 50})
+			return q.ListInboxTasks(viewer, InboxFilter{Assignees: InboxAssignees{Names: []Assignee{"user:a", "group:b"}}, After: after, Limit: 50})
 		}},
 		{"INDEX tasks_open_by_assignee", func(q *Queries) (any, error) {
 			counts, _, err := q.CountInboxTasks(viewer, viewer.Now)
@@ -69,7 +69,7 @@ func TestRequestQueriesUseTheirIndex(t *testing.T) {
 		{"INDEX attachments_by_instance", func(q *Queries) (any, error) { return q.ListInstanceAttachments(ids) }},
 		{"INDEX user_groups_by_group", func(q *Queries) (any, error) { return q.ListCandidates(NewGroupAssignee("a"), viewer.Now) }},
 		{"INDEX user_groups_by_group", func(q *Queries) (any, error) {
-			return q.ListAudienceIDs("a", []Assignee{NewGroupAssignee("a"), NewUserAssignee("b")}, viewer.Now)
+			return q.ListAudienceIDs(&Instance{ID: "a", OwnerGroup: "a"}, []Assignee{NewGroupAssignee("a"), NewUserAssignee("b")}, viewer.Now)
 		}},
 	} {
 		plan := explainQuery(t, database, query.run)

@@ -28,25 +28,46 @@ func buildEligibilityCondition(userID string) string {
 			AND (sibling.assignee = 'user:' || %[1]s OR sibling.claimed_by_id = %[1]s OR sibling.closed_by_id = %[1]s)))`, userID)
 }
 
+// absenceIsCovered is the SQL condition that a Viewer is now the substitute in the row of absences.
+const absenceIsCovered = "substitute_id = @user AND starts_at <= @now AND ends_at > @now"
+
+// coveredGroups is the SQL source of the groups that a Viewer reaches only as the substitute of a member.
+const coveredGroups = `absences JOIN user_groups AS covered ON covered.user_id = absences.user_id AND ` + absenceIsCovered + `
+	AND NOT EXISTS (SELECT 1 FROM user_groups WHERE user_id = @user AND group_name = covered.group_name)`
+
 // heldAssignees is the SQL table of the assignees whose tasks a Viewer holds:
-// the user, their groups, and the users for whom they substitute.
-const heldAssignees = `(SELECT 'user:' || @user AS name
-	UNION ALL SELECT 'group:' || group_name FROM user_groups WHERE user_id = @user
-	UNION ALL SELECT 'user:' || user_id FROM absences WHERE substitute_id = @user AND starts_at <= @now AND ends_at > @now) AS held`
+// the user and the users for whom they substitute, and the groups of both.
+const heldAssignees = `(SELECT 'user:' || @user AS name, FALSE AS is_covered_group
+	UNION ALL SELECT 'group:' || group_name, FALSE FROM user_groups WHERE user_id = @user
+	UNION ALL SELECT 'user:' || user_id, FALSE FROM absences WHERE ` + absenceIsCovered + `
+	UNION ALL SELECT DISTINCT 'group:' || group_name, TRUE FROM ` + coveredGroups + `) AS held`
+
+// absentUserID is the SQL expression for the user on whose behalf a Viewer
+// holds the row of tasks, or an empty string: its assignee, its claimant, or,
+// while it is unclaimed, a member of a covered group.
+const absentUserID = `COALESCE((SELECT MIN(users.id) FROM absences JOIN users ON users.id = absences.user_id
+	WHERE ` + absenceIsCovered + ` AND NOT disabled AND users.id <> excluded_user_id AND (
+		assignee = 'user:' || users.id OR claimed_by_id = users.id OR (claimed_by_id = '' AND NOT is_parallel AND EXISTS (
+			SELECT 1 FROM ` + coveredGroups + ` WHERE covered.user_id = users.id AND assignee = 'group:' || covered.group_name)))), '')`
+
+// taskIsHeld is the SQL condition that the row of heldAssignees gives a Viewer the row of tasks.
+const taskIsHeld = "tasks.assignee = held.name AND (NOT held.is_covered_group OR " + absentUserID + " <> '')"
 
 var viewerIsEligible = buildEligibilityCondition("@user")
 
 // taskIsAccessible is the SQL condition that a Viewer may answer the row of
 // tasks. It uses EXISTS, because SQLite builds a temporary table for IN.
-var taskIsAccessible = "EXISTS (SELECT 1 FROM " + heldAssignees + " WHERE held.name = tasks.assignee) AND " + viewerIsEligible
+var taskIsAccessible = "EXISTS (SELECT 1 FROM " + heldAssignees + " WHERE " + taskIsHeld + ") AND " + viewerIsEligible
 
 // ViewedTask is a task with a Viewer's access to it.
 type ViewedTask struct {
 	Task
 	IsAccessible bool
+	// AbsentUserID is the user for whom the Viewer holds the task as a substitute, or "".
+	AbsentUserID string
 }
 
-var selectViewedTasks = "SELECT tasks.*, (" + taskIsAccessible + ") AS is_accessible FROM tasks "
+var selectViewedTasks = "SELECT tasks.*, (" + taskIsAccessible + ") AS is_accessible, " + absentUserID + " AS absent_user_id FROM tasks "
 
 // GetTask returns a task, open or closed, or ErrNotFound.
 func (q *Queries) GetTask(viewer Viewer, id string) (ViewedTask, error) {

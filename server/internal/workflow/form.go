@@ -38,6 +38,18 @@ func (d *Definition) canEdit(step *Step, groups []string, field *Field) bool {
 	return field.CanView(groups) || step == d.StartStep()
 }
 
+// FindBlockingField returns a visible field that step requires, that is empty in values, and that
+// viewGroups keeps off the form of a member of groups. It returns nil if there is none.
+func (d *Definition) FindBlockingField(step *Step, groups []string, values Values) *Field {
+	for _, field := range d.Fields {
+		isMissing := step.Fields[field.Key] == ModeRequired && !field.IsComputed() && values[field.Key] == nil
+		if isMissing && !d.canEdit(step, groups, field) && (field.VisibleWhen == nil || field.VisibleWhen.Matches(values)) {
+			return field
+		}
+	}
+	return nil
+}
+
 // FilterValues returns the values that a member of groups may receive. With nil groups it removes
 // every viewGroups value. The result is never nil.
 func (d *Definition) FilterValues(groups []string, values Values) Values {
