@@ -47,10 +47,17 @@ func listRecentPurchases(s *seeder) []scenario {
 		newScenario(id, 4*day, harborAmara, fieldValues{"subject": "Stretch film, 40 rolls", "costCentre": "Warehouse", "total": 920},
 			choosePath(90*hour, harborMira, "approve"),
 		),
+		newScenario(id, 5*day, harborMira, fieldValues{"subject": "High-visibility vests", "costCentre": "Warehouse", "total": 310},
+			choosePath(4*day, harborJonas, "approve"),
+			startAbsence(2*day, harborBen, harborZoe),
+			choosePath(25*hour, harborZoe, "ordered").withValues(fieldValues{"orderNumber": "PO-48213"}),
+		),
 		newScenario(id, 30*hour, harborTomas, fieldValues{"subject": "Tablets for the loading bays", "costCentre": "IT", "total": 2790},
 			choosePath(26*hour, harborMira, "send-back").withComment("Please attach a quote that includes the wall mounts."),
 		),
-		newScenario(id, 9*hour, harborHanna, fieldValues{"subject": "First aid training, two days", "costCentre": "Office", "total": 1780}),
+		newScenario(id, 9*hour, harborHanna, fieldValues{"subject": "First aid training, two days", "costCentre": "Office", "total": 1780},
+			delegateTask(8*hour, harborJonas, harborZoe).withComment("This comes out of your training budget. Can you decide?"),
+		),
 	}
 }
 
@@ -72,7 +79,7 @@ func listRecentExpenses(s *seeder) []scenario {
 		}),
 		newScenario(id, 6*day, harborTomas, fieldValues{
 			"purpose": "Forklift licence renewal", "items": []fieldValues{newExpenseRow("Other", priceLine{"Exam fee", 1, 145})},
-		}, choosePath(4*day, harborMira, "approve")),
+		}, choosePath(4*day, harborMira, "approve"), claimTask(22*hour, harborPriya)),
 		newScenario(id, 12*day, harborMira, fieldValues{
 			"purpose": "Logistics fair in Utrecht", "items": []fieldValues{newExpenseRow("Travel", train), newExpenseRow("Meals", dinner)},
 		},
@@ -122,7 +129,7 @@ func listRecentInspections(s *seeder) []scenario {
 			"location": s.newQuayLocation(7 * hour),
 		}),
 		newScenario(id, 9*day, harborMira, fieldValues{"assetTag": "AS-003120", "condition": "Good", "hoursRun": 402},
-			action{age: 8*day + 22*hour, actorEmail: harborMira, isWithdrawal: true, comment: "I scanned the wrong truck."},
+			withdrawInstance(8*day+22*hour, harborMira, "I scanned the wrong truck."),
 		),
 	}
 }

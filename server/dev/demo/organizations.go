@@ -50,7 +50,7 @@ var Organizations = []Organization{
 		{harborTomas, "Tomas Lind", []string{"staff", "warehouse"}, harborMira, "warehouse, reports to Mira"},
 		{harborAmara, "Amara Diallo", []string{"staff", "warehouse"}, harborMira, "warehouse, reports to Mira"},
 		{harborLuis, "Luís Ferreira", []string{"staff", "maintenance"}, harborMira, "maintenance"},
-		{harborZoe, "Zoë Łukasik", []string{"staff", "finance"}, harborJonas, "finance"},
+		{harborZoe, "Zoë Łukasik", []string{"staff", "finance"}, harborJonas, "finance, stands in for Ben"},
 		{harborPriya, "Priya Raman", []string{"staff", "finance"}, harborJonas, "finance"},
 		{harborBen, "Ben Carter", []string{"staff", "purchasing"}, harborJonas, "purchasing"},
 		{harborHanna, "Hanna Visser", []string{"staff", "hr"}, harborJonas, "HR"},

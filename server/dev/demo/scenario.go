@@ -21,6 +21,7 @@ const (
 	day  = 24 * time.Hour
 	// unreadNotificationAge is the age up to which seeded notifications stay unread.
 	unreadNotificationAge = 20 * hour
+	absenceDuration       = 14 * day
 	maxListedRowCount     = 10_000
 )
 
@@ -33,27 +34,57 @@ type scenario struct {
 	actions      []action
 }
 
-// action is a submission when pathID is set, and otherwise a comment or a withdrawal.
+type actionKind string
+
+const (
+	actionSubmit   actionKind = "submit"
+	actionComment  actionKind = "comment"
+	actionWithdraw actionKind = "withdraw"
+	actionClaim    actionKind = "claim"
+	actionDelegate actionKind = "delegate"
+	actionAbsence  actionKind = "absence"
+)
+
+// action is what one user does, age before the end of seeding.
 type action struct {
-	age          time.Duration
-	actorEmail   string
-	pathID       string
-	values       fieldValues
-	comment      string
-	isWithdrawal bool
+	kind       actionKind
+	age        time.Duration
+	actorEmail string
+	pathID     string
+	values     fieldValues
+	comment    string
+	// targetEmail is the delegate or the substitute.
+	targetEmail string
 }
 
 func newScenario(definitionID string, age time.Duration, initiatorEmail string, values fieldValues, actions ...action) scenario {
-	start := action{age: age, actorEmail: initiatorEmail, pathID: "submit", values: values}
+	start := choosePath(age, initiatorEmail, "submit").withValues(values)
 	return scenario{definitionID: definitionID, actions: append([]action{start}, actions...)}
 }
 
 func choosePath(age time.Duration, actorEmail, pathID string) action {
-	return action{age: age, actorEmail: actorEmail, pathID: pathID}
+	return action{kind: actionSubmit, age: age, actorEmail: actorEmail, pathID: pathID}
 }
 
 func addComment(age time.Duration, actorEmail, comment string) action {
-	return action{age: age, actorEmail: actorEmail, comment: comment}
+	return action{kind: actionComment, age: age, actorEmail: actorEmail, comment: comment}
+}
+
+func withdrawInstance(age time.Duration, actorEmail, reason string) action {
+	return action{kind: actionWithdraw, age: age, actorEmail: actorEmail, comment: reason}
+}
+
+func claimTask(age time.Duration, actorEmail string) action {
+	return action{kind: actionClaim, age: age, actorEmail: actorEmail}
+}
+
+func delegateTask(age time.Duration, actorEmail, delegateEmail string) action {
+	return action{kind: actionDelegate, age: age, actorEmail: actorEmail, targetEmail: delegateEmail}
+}
+
+// startAbsence makes the actor absent for absenceDuration.
+func startAbsence(age time.Duration, actorEmail, substituteEmail string) action {
+	return action{kind: actionAbsence, age: age, actorEmail: actorEmail, targetEmail: substituteEmail}
 }
 
 func (a action) withValues(values fieldValues) action {
@@ -81,7 +112,7 @@ func (s *seeder) runScenarios(ctx context.Context, scenarios []scenario) error {
 		for _, step := range current.actions {
 			events = append(events, event{step.age, func() (err error) {
 				if instanceID, err = s.performAction(ctx, current.definitionID, instanceID, step); err != nil {
-					return fmt.Errorf("seed %s, path %q by %s at age %s: %w", current.definitionID, step.pathID, step.actorEmail, step.age, err)
+					return fmt.Errorf("seed %s, %s by %s at age %s: %w", current.definitionID, step.kind, step.actorEmail, step.age, err)
 				}
 				return nil
 			}})
@@ -100,14 +131,37 @@ func (s *seeder) runScenarios(ctx context.Context, scenarios []scenario) error {
 // performAction returns the id of the instance. An empty instanceID starts one.
 func (s *seeder) performAction(ctx context.Context, definitionID, instanceID string, step action) (string, error) {
 	caller := s.callers[step.actorEmail]
-	if step.pathID == "" {
-		remark := engine.Remark{ID: store.NewID(), InstanceID: instanceID, Text: step.comment}
-		if step.isWithdrawal {
-			return instanceID, s.engine.WithdrawInstance(ctx, caller, remark)
-		}
+	targetID := s.callers[step.targetEmail].UserID
+	remark := engine.Remark{ID: store.NewID(), InstanceID: instanceID, Text: step.comment}
+	switch step.kind {
+	case actionSubmit:
+		return s.submitForm(ctx, definitionID, instanceID, step)
+	case actionComment:
 		_, err := s.engine.AddComment(ctx, caller, remark)
 		return instanceID, err
+	case actionWithdraw:
+		return instanceID, s.engine.WithdrawInstance(ctx, caller, remark)
+	case actionAbsence:
+		return instanceID, s.engine.SetAbsence(ctx, caller, engine.Absence{
+			Substitute: engine.Person{ID: targetID}, StartsOn: s.now.UTC(), EndsOn: s.now.UTC().Add(absenceDuration), Location: time.UTC,
+		})
+	case actionClaim, actionDelegate:
+		taskID, err := s.findTaskID(ctx, caller, instanceID)
+		if err != nil {
+			return "", err
+		}
+		if step.kind == actionClaim {
+			return instanceID, s.engine.ClaimTask(ctx, caller, taskID)
+		}
+		transfer := engine.Transfer{ID: store.NewID(), TaskID: taskID, UserID: targetID, Comment: step.comment}
+		return instanceID, s.engine.DelegateTask(ctx, caller, transfer)
+	default:
+		return "", fmt.Errorf("unknown action kind %q", step.kind)
 	}
+}
+
+func (s *seeder) submitForm(ctx context.Context, definitionID, instanceID string, step action) (string, error) {
+	caller := s.callers[step.actorEmail]
 	values, err := s.encodeValues(ctx, caller, step.values)
 	if err != nil {
 		return "", err

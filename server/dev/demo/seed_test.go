@@ -33,6 +33,17 @@ func TestSeedFillsTheHarborInbox(t *testing.T) {
 	assert.Equal(t, "Dock scanners for bay 4", inbox.Items[0].Title)
 }
 
+func TestSeedShowsAClaimADelegationAndASubstitution(t *testing.T) {
+	tasks := map[string]engine.Task{}
+	for _, task := range seedAndListInbox(t, Organizations[0], true, harborZoe).Items {
+		tasks[task.Title] = task
+	}
+
+	assert.NotNil(t, tasks["Forklift licence renewal"].ClaimedBy)
+	assert.Contains(t, tasks, "First aid training, two days")
+	assert.NotNil(t, tasks["Stretch film, 40 rolls"].OnBehalfOf)
+}
+
 func TestSeedFillsTheNorthfieldInbox(t *testing.T) {
 	assert.Len(t, seedAndListInbox(t, Organizations[1], true, northfieldMira).Items, 3)
 }
