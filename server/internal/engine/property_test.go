@@ -36,7 +36,9 @@ type simulation struct {
 	isDisabled   map[string]bool
 	successCount int
 	heldTasks    []heldTask
-	// waitingSignatures are the instances that the administrator was told need another owner.
+	// absences is keyed by the id of the absent user.
+	absences map[string]engine.Absence
+	// waitingSignatures are the instances that the last change of users reported as needing another owner.
 	waitingSignatures []string
 }
 
@@ -53,7 +55,10 @@ func TestRandomActionsKeepTheInvariants(t *testing.T) {
 	for seed := range uint64(seedCount) {
 		t.Run(fmt.Sprint("seed ", seed), func(t *testing.T) {
 			t.Parallel()
-			s := &simulation{fixture: newFixture(t, storetest.Open(t)), random: rand.New(rand.NewPCG(seed, 0)), isDisabled: map[string]bool{}}
+			s := &simulation{
+				fixture: newFixture(t, storetest.Open(t)), random: rand.New(rand.NewPCG(seed, 0)),
+				isDisabled: map[string]bool{}, absences: map[string]engine.Absence{},
+			}
 			require.NoError(t, s.startInstance(t.Context(), s.getCaller("staff1")))
 			for range actionCount {
 				s.takeAction(t.Context())
@@ -71,7 +76,7 @@ func (s *simulation) takeAction(ctx context.Context) {
 	}
 	action := pickItem(s, []func(context.Context, auth.Caller) error{
 		s.startInstance, s.actOnTask, s.actOnTask, s.actOnTask, s.actOnTask, s.actOnTask,
-		s.actOnInstance, s.setAbsence, s.passTime, s.changeUser,
+		s.actOnInstance, s.setAbsence, s.setAbsence, s.passTime, s.changeUser,
 	})
 	if err := action(ctx, s.getCaller(userID)); problem.GetCode(err) == "" {
 		require.NoError(s.t, err)
@@ -131,7 +136,12 @@ func (s *simulation) actOnInstance(ctx context.Context, caller auth.Caller) erro
 
 func (s *simulation) setAbsence(ctx context.Context, caller auth.Caller) error {
 	substitute := engine.Person{ID: pickItem(s, userIDs)}
-	return s.SetAbsence(ctx, caller, engine.Absence{Substitute: substitute, StartsOn: s.getNow(), EndsOn: s.getNow(), Location: time.UTC})
+	absence := engine.Absence{Substitute: substitute, StartsOn: s.getNow(), EndsOn: s.getNow(), Location: time.UTC}
+	err := s.SetAbsence(ctx, caller, absence)
+	if err == nil {
+		s.absences[caller.UserID] = absence
+	}
+	return err
 }
 
 func (s *simulation) passTime(ctx context.Context, _ auth.Caller) error {
@@ -146,6 +156,7 @@ func (s *simulation) changeUser(context.Context, auth.Caller) error {
 	result, err := s.changeUsers(func(q *store.Queries) error {
 		return errors.Join(q.SetUserDisabled(userID, s.isDisabled[userID]), q.SetUserGroups(userID, groups))
 	})
+	s.waitingSignatures = nil
 	for _, task := range result.Waiting {
 		s.waitingSignatures = append(s.waitingSignatures, task.Signature)
 	}
@@ -157,8 +168,11 @@ func (s *simulation) checkInvariants() {
 	s.heldTasks = nil
 	for _, userID := range userIDs {
 		for _, task := range s.listTasks(userID) {
-			if !s.isDisabled[userID] && (task.ClaimedBy == nil || task.ClaimedBy.ID == userID) {
-				isAnswerable[task.InstanceID] = true
+			s.checkHolder(userID, task)
+			isClaimedByOther := task.ClaimedBy != nil && task.ClaimedBy.ID != userID && task.OnBehalfOf == nil
+			if !s.isDisabled[userID] && !isClaimedByOther {
+				// A substitute does not count, because their access ends without anyone acting.
+				isAnswerable[task.ID] = isAnswerable[task.ID] || task.OnBehalfOf == nil
 				s.heldTasks = append(s.heldTasks, heldTask{Task: task, holderID: userID})
 			}
 		}
@@ -170,11 +184,28 @@ func (s *simulation) checkInvariants() {
 		s.checkApprovers(instance)
 		if instance.Status == engine.StatusActive {
 			require.NotEmpty(s.t, instance.OpenTasks, "%s is active", instance.Signature)
-			require.True(s.t, isAnswerable[instance.ID] || slices.Contains(s.waitingSignatures, instance.Signature),
-				"%s has no task that an enabled user can answer", instance.Signature)
+			for _, task := range instance.OpenTasks {
+				require.True(s.t, isAnswerable[task.ID] || slices.Contains(s.waitingSignatures, instance.Signature),
+					"%s has a task of %s that no enabled user can answer", instance.Signature, task.AssigneeName)
+			}
 		} else {
 			require.Empty(s.t, instance.OpenTasks, "%s has ended", instance.Signature)
 		}
+	}
+}
+
+// checkHolder requires that userID is the assignee of task, in its group, or today's direct substitute of such a user.
+func (s *simulation) checkHolder(userID string, task engine.Task) {
+	if task.OnBehalfOf != nil {
+		absence := s.absences[task.OnBehalfOf.ID]
+		require.Equal(s.t, userID, absence.Substitute.ID, "substitute in %s", task.Signature)
+		require.Equal(s.t, s.getNow().YearDay(), absence.EndsOn.YearDay(), "day of the absence in %s", task.Signature)
+		userID = task.OnBehalfOf.ID
+	}
+	if groupName := task.Assignee.GetGroupName(); groupName != "" {
+		require.Contains(s.t, s.getCaller(userID).Groups, groupName, "groups of %s, who holds %s", userID, task.Signature)
+	} else {
+		require.Equal(s.t, task.Assignee.GetUserID(), userID, "assignee of %s", task.Signature)
 	}
 }
 
