@@ -1,8 +1,8 @@
 import { useAccount } from '../../context/AccountContext';
-import type { FieldValues, Path, Task } from '../api/api.types';
+import type { Path, Task } from '../api/api.types';
 import { toApiError } from '../api/ApiError';
 import { getTask } from '../api/tasks/tasks.api';
-import { checkBulkTask, type BulkCheck } from '../lib/bulkDecision';
+import { findSkipReason } from '../lib/bulkDecision';
 import { createId } from '../lib/createId';
 import { formatCount } from '../lib/fields/fieldMessages';
 import type { Account } from '../store/account/openAccount';
@@ -13,7 +13,6 @@ import { useReauthentication } from './useReauthentication';
 interface QueuedTask {
   task: Task;
   submissionId: string;
-  values: FieldValues;
 }
 
 /** A task went to the outbox under `submissionId`, or stays in the Inbox for `reason`. */
@@ -30,18 +29,18 @@ const WORK_STATE_REASONS = {
   failed: 'An earlier answer was not sent. Open it to try again.',
 };
 
-async function checkTask(
+async function fetchSkipReason(
   { store, client, userId }: Account,
   taskId: string,
   pathId: string,
-): Promise<BulkCheck> {
+): Promise<string | undefined> {
   const workState = getTaskWorkState(store.getState().work, taskId);
-  if (workState !== 'none') return { reason: WORK_STATE_REASONS[workState] };
+  if (workState !== 'none') return WORK_STATE_REASONS[workState];
   try {
     const prefetchedTask = selectPrefetchedTasks(store.getState())?.find(({ id }) => id === taskId);
-    return checkBulkTask(prefetchedTask ?? (await getTask(client, taskId)), pathId, userId);
+    return findSkipReason(prefetchedTask ?? (await getTask(client, taskId)), pathId, userId);
   } catch (error) {
-    return { reason: toApiError(error).message };
+    return toApiError(error).message;
   }
 }
 
@@ -56,8 +55,8 @@ export function useBulkDecision() {
   return async function decideTasks(tasks: Task[], path: Path, comment: string): Promise<BulkResult | null> {
     const outcomes = await Promise.all(
       tasks.map(async (task): Promise<BulkOutcome> => {
-        const check = await checkTask(account, task.id, path.id);
-        return 'reason' in check ? { task, ...check } : { task, ...check, submissionId: createId() };
+        const reason = await fetchSkipReason(account, task.id, path.id);
+        return reason === undefined ? { task, submissionId: createId() } : { task, reason };
       }),
     );
     const readyTasks = outcomes.filter((outcome) => 'submissionId' in outcome);
@@ -72,10 +71,10 @@ export function useBulkDecision() {
         : undefined;
     if (reauthToken === null) return null;
 
-    for (const { task, submissionId, values } of readyTasks) {
+    for (const { task, submissionId } of readyTasks) {
       const { id: taskId, definitionId, title, workflowName } = task;
       const draftId = createId();
-      account.drafts.save({ id: draftId, taskId, definitionId, title, workflowName, values, comment });
+      account.drafts.save({ id: draftId, taskId, definitionId, title, workflowName, values: {}, comment });
       void account.outbox.submit({
         id: submissionId,
         draftId,

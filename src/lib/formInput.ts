@@ -1,5 +1,12 @@
 import type { FieldValues, FormField, Path } from '../api/api.types';
-import { getTableRows, isComputedField, isEmptyValue, listOperandKeys, type FieldErrors } from './fields';
+import {
+  buildSubmissionValues,
+  getTableRows,
+  isComputedField,
+  isEmptyValue,
+  listOperandKeys,
+  type FieldErrors,
+} from './fields';
 
 /** The key of the comment in field errors. */
 export const COMMENT_KEY = '$comment';
@@ -40,6 +47,23 @@ export function pickChangedValues(
       isEditableField(field) && serializeValue(values[field.key]) !== serializeValue(storedValues[field.key]),
   );
   return Object.fromEntries(changedFields.map(({ key }) => [key, values[key]]));
+}
+
+/**
+ * The `values` of an answer to a task. Unchanged fields are omitted, so that an answer prepared on
+ * stale `storedValues` does not revert another approver's edit in a parallel step.
+ */
+export function buildAnswerValues(
+  fields: readonly FormField[],
+  storedValues: FieldValues,
+  values: FieldValues,
+): FieldValues {
+  const changedValues = pickChangedValues(fields, storedValues, values);
+  return Object.fromEntries(
+    Object.entries(buildSubmissionValues(fields, values)).filter(([key]) =>
+      Object.hasOwn(changedValues, key),
+    ),
+  );
 }
 
 /** The values that a new request may take from an earlier one: no files and no recorded location. */

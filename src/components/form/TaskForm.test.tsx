@@ -60,6 +60,14 @@ describe('summary', () => {
 });
 
 describe('choosing a path', () => {
+  it('omits unchanged values, which another approver may have edited since', async () => {
+    await fixture.openTask([NOTE, buildField('Bay', 'text')], { values: { bay: '4' } });
+    changeText('Note', 'dented');
+    await pressControl('Submit');
+    await screen.findByText('Inbox screen');
+    expect(fixture.submissions.map(({ values }) => values)).toEqual([{ note: 'dented' }]);
+  });
+
   it('sends the values and the comment, then returns to the Inbox with a confirmation', async () => {
     await fixture.openTask([NOTE]);
     changeText('Note', 'dented');

@@ -7,7 +7,7 @@ import type { Path } from '../../api/api.types';
 import { useReauthentication } from '../../hooks/useReauthentication';
 import { useShowToast } from '../../hooks/useShowToast';
 import { buildSubmissionValues, validateFormValues, type FieldErrors } from '../../lib/fields';
-import { COMMENT_KEY, validateComment } from '../../lib/formInput';
+import { buildAnswerValues, COMMENT_KEY, validateComment } from '../../lib/formInput';
 import type { PendingSubmission } from '../../store/work/work.types';
 import type { FormInput, FormSubject } from './FormSession';
 
@@ -65,7 +65,7 @@ export function useFormSubmission({
 
   /** Resolves with null when the user cancels the identity confirmation. */
   async function queueSubmission(path: Path): Promise<PendingSubmission | null> {
-    const { draftId, form, instance, workflowName } = subject;
+    const { draftId, taskId, form, storedValues, instance, workflowName } = subject;
     const id = outbox.getSubmissionId(draftId);
     const description = instance ? `${instance.signature}, ${instance.title}` : workflowName;
     const reauthToken = path.requiresReauth
@@ -74,7 +74,9 @@ export function useFormSubmission({
     if (reauthToken === null) return null;
 
     saveDraft();
-    const values = buildSubmissionValues(form.fields, getInput().values);
+    const values = taskId
+      ? buildAnswerValues(form.fields, storedValues, getInput().values)
+      : buildSubmissionValues(form.fields, getInput().values);
     return outbox.submit({ id, draftId, pathId: path.id, pathName: path.name, values, reauthToken });
   }
 

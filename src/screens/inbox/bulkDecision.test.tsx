@@ -80,6 +80,15 @@ it('submits every selected task under one identity confirmation', async () => {
   ]);
 });
 
+it('sends no values, because the cached ones may be stale', async () => {
+  await selectAllTasks();
+
+  await pressButton('Approve');
+
+  await screen.findByText('2 of 2 done');
+  expect(listSubmissions().map(({ values }) => values)).toEqual([{}, {}]);
+});
+
 it('queues nothing and keeps the selection when the confirmation is cancelled', async () => {
   confirmIdentity.mockResolvedValue(null);
   await selectAllTasks();

@@ -102,7 +102,8 @@ function AbsenceForm({ absence, onDone }: { absence?: Absence; onDone(): void })
       <ScreenScrollView>
         {absence && <NoticeBanner tone="success" icon="airplane" message={describeStatus(absence)} />}
         <AppText color="textMuted">
-          Your substitute can answer your tasks on these days. The history shows that they acted for you.
+          Your substitute can answer your tasks on these days, including your groups’ tasks. The history shows
+          that they acted for you.
         </AppText>
         <LabeledControl label="Substitute" error={substitute.fieldState.error?.message}>
           <PickerBox
