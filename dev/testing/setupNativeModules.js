@@ -26,3 +26,7 @@ const printWarning = console.warn;
 console.warn = (message, ...details) => {
   if (!/^(InteractionManager|SafeAreaView) has been deprecated/.test(message)) printWarning(message, ...details);
 };
+
+// redux-persist's write interval runs for a second after its store closes, and Jest waits only half that.
+const startInterval = setInterval;
+globalThis.setInterval = (...parameters) => startInterval(...parameters).unref();
