@@ -3,7 +3,10 @@ package httpapi
 import (
 	"context"
 	"fmt"
+	"net/http"
 	"time"
+
+	"github.com/gin-gonic/gin"
 
 	"countersign/internal/httpapi/api"
 	"countersign/internal/problem"
@@ -26,4 +29,14 @@ func (h *handlers) GetReadiness(ctx context.Context, _ api.GetReadinessRequestOb
 		return nil, fmt.Errorf("%w: %w", errDatabaseUnavailable, err)
 	}
 	return api.GetReadiness200JSONResponse{Status: "ok"}, nil
+}
+
+// registerHealthHeadRoutes serves the monitors that send HEAD instead of GET.
+func (h *handlers) registerHealthHeadRoutes(router *gin.Engine) {
+	router.HEAD("/healthz", func(c *gin.Context) { c.Status(http.StatusOK) })
+	router.HEAD("/readyz", func(c *gin.Context) {
+		if _, err := h.GetReadiness(c, api.GetReadinessRequestObject{}); err != nil {
+			writeProblem(c, err)
+		}
+	})
 }

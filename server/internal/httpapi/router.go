@@ -78,6 +78,7 @@ func NewHandler(dependencies Dependencies) (http.Handler, error) {
 		ErrorHandler: func(c *gin.Context, err error, _ int) { writeRequestError(c, err) },
 	})
 	h.registerPages(router)
+	h.registerHealthHeadRoutes(router)
 	router.GET("/events", h.streamEvents)
 	return stripBasePath(dependencies.Config.BasePath(), router), nil
 }
