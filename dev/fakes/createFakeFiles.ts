@@ -1,6 +1,6 @@
 import axios from 'axios';
 
-import type { FileService, StoredFile } from '../../src/services/FileService';
+import { DownloadStatusError, type FileService, type StoredFile } from '../../src/services/FileService';
 import type { RowStore } from './createFakeStorage';
 
 export interface FakeFiles extends FileService {
@@ -48,7 +48,9 @@ export function createFakeFiles(rows: RowStore = new Map()): FakeFiles {
       headers,
       signal,
       responseType: 'arraybuffer',
+      validateStatus: null,
     });
+    if (response.status >= 300) throw new DownloadStatusError(response.status);
     return encodeDataUri(new Uint8Array(response.data), String(response.headers['content-type']));
   }
 

@@ -10,14 +10,18 @@ export interface FakeNetwork extends NetworkService {
 export function createFakeNetwork(): FakeNetwork {
   const changes = createEmitter<boolean>();
   let isConnected = true;
+
+  function setConnected(nextIsConnected: boolean): void {
+    if (nextIsConnected === isConnected) return;
+    isConnected = nextIsConnected;
+    changes.emit(isConnected);
+  }
+
   return {
     isConnected: () => isConnected,
+    markConnected: () => setConnected(true),
     onChange: changes.subscribe,
     openSocket: openTextSocket,
-    setConnected(nextIsConnected) {
-      if (nextIsConnected === isConnected) return;
-      isConnected = nextIsConnected;
-      changes.emit(isConnected);
-    },
+    setConnected,
   };
 }

@@ -2,7 +2,7 @@ import type { TokenGrant } from './api.types';
 import { ApiError, toApiError } from './ApiError';
 import type { AccessTokenSource } from './createApiClient';
 
-/** A token this close to `expiresAt` is refreshed before a socket or a download uses it. */
+/** A token this close to `expiresAt` is refreshed before a socket uses it. */
 const EXPIRY_MARGIN_MS = 30_000;
 
 export interface SessionTokens {

@@ -9,8 +9,7 @@ import { type CachedList, useCachedList } from './useCachedList';
 import { useCachedResource } from './useCachedResource';
 
 export interface NotificationFeed extends CachedList<NotificationPage> {
-  /** Marks `ids` as read, or every notification without `ids`. Rejects with an `ApiError`. */
-  markRead(ids?: string[]): Promise<void>;
+  markRead: ReturnType<typeof useMarkFeedRead>;
 }
 
 export interface NotificationsSetting {
@@ -20,18 +19,20 @@ export interface NotificationsSetting {
 }
 
 export function useNotificationFeed(): NotificationFeed {
+  const list = useCachedList('notifications/list', (client, cursor) => listNotifications(client, { cursor }));
+  return { ...list, markRead: useMarkFeedRead() };
+}
+
+/** The function marks `ids` as read, or every notification without `ids`. It rejects with an `ApiError`. */
+export function useMarkFeedRead(): (ids?: string[]) => Promise<void> {
   const { cache, client } = useAccount();
-  const list = useCachedList('notifications/list', (_client, cursor) =>
-    listNotifications(client, { cursor }),
-  );
-  const markRead = useCallback(
-    async (ids?: string[]) => {
+  return useCallback(
+    async (ids) => {
       await markNotificationsRead(client, { ids });
       cache.invalidate('notifications/');
     },
     [cache, client],
   );
-  return { ...list, markRead };
 }
 
 export function useUnreadFeedCount(): number {

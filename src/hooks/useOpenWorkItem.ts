@@ -4,13 +4,12 @@ import { useCallback } from 'react';
 import { useAccount } from '../../context/AccountContext';
 import { toApiError } from '../api/ApiError';
 import { getTask } from '../api/tasks/tasks.api';
+import type { NotificationTarget } from '../services/PushService';
+import { useMarkFeedRead } from './useNotifications';
 import { useShowToast } from './useShowToast';
 import { getTaskKey } from './useTasks';
 
-export interface WorkItemReference {
-  taskId?: string;
-  instanceId?: string;
-}
+type WorkItemReference = Omit<NotificationTarget, 'connectionId'>;
 
 /**
  * Returns a function that opens what a notification or link names. A task's form opens without
@@ -19,10 +18,13 @@ export interface WorkItemReference {
 export function useOpenWorkItem(): (reference: WorkItemReference) => Promise<void> {
   const navigation = useNavigation();
   const { cache, client } = useAccount();
+  const markRead = useMarkFeedRead();
   const showToast = useShowToast();
 
   return useCallback(
-    async ({ taskId, instanceId }) => {
+    async ({ taskId, instanceId, notificationId }) => {
+      // Offline the notification stays unread, which does not keep it from opening.
+      if (notificationId) markRead([notificationId]).catch(() => undefined);
       if (!taskId) {
         if (instanceId) navigation.navigate('InstanceDetail', { instanceId });
         return;
@@ -31,11 +33,14 @@ export function useOpenWorkItem(): (reference: WorkItemReference) => Promise<voi
       try {
         await cache.load(getTaskKey(taskId), () => getTask(client, taskId));
       } catch (error) {
-        if (toApiError(error).kind !== 'refused') return;
+        // During a slow request the user may have moved on to another screen.
+        const openParams = navigation.getState()?.routes.at(-1)?.params;
+        const isFormOpen = openParams && 'taskId' in openParams && openParams.taskId === taskId;
+        if (toApiError(error).kind !== 'refused' || !isFormOpen) return;
         navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Inbox' }));
         showToast('Task no longer available', 'neutral');
       }
     },
-    [cache, client, navigation, showToast],
+    [cache, client, markRead, navigation, showToast],
   );
 }

@@ -1,7 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../App';
-import { StubServer } from '../../dev/testing/StubServer';
+import { createProblem, StubServer } from '../../dev/testing/StubServer';
 import { TestDevice } from '../../dev/testing/TestDevice';
 import { buildTaskDetail } from '../../dev/testing/workBuilders';
 import type { Account } from '../store/account/openAccount';
@@ -84,4 +84,27 @@ it('opens the task after the sign-in that its connection needs', async () => {
   await act(() => device.signIn(northfield));
 
   expect(await findText('Ward supplies')).toBeOnTheScreen();
+});
+
+it('marks a tapped notification as read', async () => {
+  const target = { connectionId: northfieldAccount.connectionId, taskId: '42', notificationId: '7' };
+
+  await act(async () => device.services.push.tap(target));
+  await findText('Ward supplies');
+
+  expect(northfield.listRequests('POST /notifications/read')).toMatchObject([{ body: { ids: ['7'] } }]);
+});
+
+it('keeps the open form when an earlier tap turns out to name a closed task', async () => {
+  const { connectionId } = northfieldAccount;
+  let releaseResponse = () => {};
+  const responseGate = new Promise<void>((resolve) => (releaseResponse = resolve));
+  northfield.setHandler('GET /tasks/41', () => responseGate.then(() => createProblem(409, 'task_closed')));
+  await act(async () => device.services.push.tap({ connectionId, taskId: '41' }));
+  await tapTask(connectionId);
+  await findText('Ward supplies');
+
+  await act(async () => releaseResponse());
+
+  expect(screen.getByText('Ward supplies')).toBeOnTheScreen();
 });

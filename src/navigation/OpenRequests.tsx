@@ -47,11 +47,11 @@ export function OpenRequestsProvider({ children }: PropsWithChildren) {
   const [pendingTarget, setPendingTarget] = useState<NotificationTarget>();
 
   useEffect(() => {
-    function requestOpen({ connectionId, taskId, instanceId }: Partial<NotificationTarget>) {
+    function requestOpen({ connectionId, ...reference }: Partial<NotificationTarget>) {
       const connection = selectConnection(appStore.getState(), connectionId);
       if (!connection) return showToast('That portal is not set up on this device', 'neutral');
       appStore.dispatch(connectionActivated(connection.id));
-      setPendingTarget({ connectionId: connection.id, taskId, instanceId });
+      setPendingTarget({ ...reference, connectionId: connection.id });
     }
 
     const subscriptions = [

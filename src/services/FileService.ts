@@ -12,6 +12,14 @@ export interface FileDownloadOptions {
   signal?: AbortSignal;
 }
 
+/** The server answered a download with a status other than 2xx. */
+export class DownloadStatusError extends Error {
+  constructor(readonly status: number) {
+    super(`Download failed with HTTP status ${status}`);
+    this.name = 'DownloadStatusError';
+  }
+}
+
 export interface UploadFile {
   path: string;
   fileName: string;
@@ -27,7 +35,7 @@ export interface FileService {
   getUri(path: string): string;
   /** Moves a capture or a picked copy at `sourceUri` to `path`, creating parent directories. */
   importFile(sourceUri: string, path: string): Promise<StoredFile>;
-  /** Rejects on a non-2xx response and leaves no partial file at `path`. */
+  /** Rejects with a `DownloadStatusError` on a non-2xx response. A failure leaves no partial file at `path`. */
   downloadFile(url: string, path: string, options: FileDownloadOptions): Promise<StoredFile>;
   getFile(path: string): Promise<StoredFile | null>;
   /** Lists the files directly inside `directory`; a missing directory is empty. */

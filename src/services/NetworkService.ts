@@ -15,6 +15,8 @@ export interface TextSocket {
 export interface NetworkService {
   /** Whether the device has a network. It says nothing about a particular server. */
   isConnected(): boolean;
+  /** Overrides a stale offline state until the system reports the next one. */
+  markConnected(): void;
   onChange(listener: (isConnected: boolean) => void): Unsubscribe;
   openSocket(url: string, handlers: SocketHandlers): TextSocket;
 }

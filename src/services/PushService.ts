@@ -8,6 +8,8 @@ export interface NotificationTarget {
   connectionId: string;
   taskId?: string;
   instanceId?: string;
+  /** The entry of the server's feed that a tap marks as read. */
+  notificationId?: string;
 }
 
 export interface NotificationTap extends NotificationTarget {

@@ -117,6 +117,8 @@ export function leaseDataRuntime(services: AppServices): RuntimeLease {
 
 /** The background task: sends queued work and raises the notifications that have arrived. */
 export async function runBackgroundSync(services: AppServices): Promise<void> {
+  // Both systems run the task only with a network, whose return iOS does not report to a suspended app.
+  services.network.markConnected();
   const lease = leaseDataRuntime(services);
   try {
     await (await lease.runtime).synchronize();

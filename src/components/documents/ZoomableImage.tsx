@@ -1,4 +1,4 @@
-import { Image } from 'expo-image';
+import { Image, type ImageStyle } from 'expo-image';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -8,6 +8,19 @@ import { IconButton } from '..';
 
 const MAX_SCALE = 6;
 const ZOOM_FACTOR = 2.5;
+
+/**
+ * An image is decoded at its view's size, so a view of twice the viewport, scaled back, keeps it sharp
+ * when zoomed. Decoding at full size would exceed Android's bitmap limit with a 48-megapixel photo.
+ */
+const OVERSAMPLED_STYLE: ImageStyle = {
+  position: 'absolute',
+  left: '-50%',
+  top: '-50%',
+  width: '200%',
+  height: '200%',
+  transform: [{ scale: 0.5 }],
+};
 
 /** Limits a translation so that the scaled image still covers a viewport of `length`. */
 function clampOffset(offset: number, length: number, scale: number): number {
@@ -68,10 +81,8 @@ export function ZoomableImage({ uri, label, onError }: ZoomableImageProps) {
               source={{ uri }}
               contentFit="contain"
               cachePolicy="none"
-              // Decoding at the view's size would blur the zoomed image.
-              allowDownscaling={false}
               onError={onError}
-              style={{ flex: 1 }}
+              style={OVERSAMPLED_STYLE}
             />
           </Animated.View>
         </View>

@@ -1,13 +1,14 @@
-import { File } from 'expo-file-system';
-
 import { createFileService } from './createFileService';
 
 /** File sizes by URI. */
 const mockDisk = new Map<string, number>();
+const mockDownload = jest.fn<Promise<void>, [destinationUri: string]>();
 
 jest.mock('expo-file-system', () => {
   class MockFile {
-    static downloadFileAsync = jest.fn();
+    static createDownloadTask(_url: string, destination: MockFile) {
+      return { downloadAsync: () => mockDownload(destination.uri), release: jest.fn() };
+    }
     uri: string;
     parentDirectory = { create: jest.fn() };
     constructor(...segments: string[]) {
@@ -43,8 +44,8 @@ it('moves a capture into the document directory and reports its size', async () 
 });
 
 it('leaves no partial file when a download is interrupted', async () => {
-  jest.mocked(File.downloadFileAsync).mockImplementation(async (_url, destination) => {
-    mockDisk.set(destination.uri, 10);
+  mockDownload.mockImplementation(async (destinationUri) => {
+    mockDisk.set(destinationUri, 10);
     throw new Error('Connection reset');
   });
 
@@ -52,6 +53,17 @@ it('leaves no partial file when a download is interrupted', async () => {
 
   await expect(download).rejects.toThrow('Connection reset');
   expect(mockDisk.size).toBe(0);
+});
+
+it.each([
+  ['Android', 'Unable to download a file: HTTP 404'],
+  ['iOS', 'Unable to download a file: server returned HTTP 404'],
+])('reads the status of a refused download on %s', async (_platform, message) => {
+  mockDownload.mockRejectedValue(new Error(message));
+
+  const download = createFileService().downloadFile('https://harbor.test/file', 'file.pdf', { headers: {} });
+
+  await expect(download).rejects.toMatchObject({ name: 'DownloadStatusError', status: 404 });
 });
 
 it('tolerates deleting a missing file', async () => {

@@ -1,6 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import type { FileService, StoredFile } from '../FileService';
+import { DownloadStatusError, type FileService, type StoredFile } from '../FileService';
+
+/** Both native modules report the status of a failed download only in the error message. */
+const HTTP_STATUS_PATTERN = /\bHTTP (\d{3})\b/;
 
 function resolveFile(path: string): File {
   return new File(Paths.document, path);
@@ -31,18 +34,24 @@ export function createFileService(): FileService {
       // Android streams into the destination, so an interrupted download would leave a partial file.
       downloadCount += 1;
       const temporaryFile = new File(Paths.cache, `download-${downloadCount}`);
+      // `File.downloadFileAsync` has a 10-second read timeout on Android, which a large export exceeds.
+      const task = File.createDownloadTask(url, temporaryFile, {
+        headers,
+        signal,
+        // A background session on iOS waits for an unreachable server instead of failing.
+        sessionType: 'foreground',
+        onProgress: ({ bytesWritten, totalBytes }) => {
+          if (totalBytes > 0) onProgress?.(bytesWritten / totalBytes);
+        },
+      });
       try {
-        await File.downloadFileAsync(url, temporaryFile, {
-          headers,
-          signal,
-          idempotent: true,
-          onProgress: ({ bytesWritten, totalBytes }) => {
-            if (totalBytes > 0) onProgress?.(bytesWritten / totalBytes);
-          },
-        });
+        await task.downloadAsync();
       } catch (error) {
         deleteIfPresent(temporaryFile);
-        throw error;
+        const status = HTTP_STATUS_PATTERN.exec(String(error))?.[1];
+        throw status ? new DownloadStatusError(Number(status)) : error;
+      } finally {
+        task.release();
       }
       return moveIntoDocuments(temporaryFile, path);
     },

@@ -46,3 +46,12 @@ it('reads the state again on returning to the foreground', () => {
 
   expect(netInfo.refresh).toHaveBeenCalledTimes(1);
 });
+
+it('overrides an offline state on markConnected', () => {
+  const network = createNetworkService();
+  reportState(false);
+
+  network.markConnected();
+
+  expect(network.isConnected()).toBe(true);
+});

@@ -9,15 +9,16 @@ export function createNetworkService(): NetworkService {
   const changes = createEmitter<boolean>();
   let isConnected = true;
 
-  // The default reachability check polls a third-party address.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
-  NetInfo.addEventListener((state) => {
-    // `null` means unknown, which must not block requests.
-    const nextIsConnected = state.isConnected !== false;
+  function setConnected(nextIsConnected: boolean): void {
     if (nextIsConnected === isConnected) return;
     isConnected = nextIsConnected;
     changes.emit(isConnected);
-  });
+  }
+
+  // The default reachability check polls a third-party address.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  // `null` means unknown, which must not block requests.
+  NetInfo.addEventListener((state) => setConnected(state.isConnected !== false));
   // iOS sends no event for a change in the background, and a stale `false` would block every request.
   AppState.addEventListener('change', (status) => {
     if (status === 'active') void NetInfo.refresh();
@@ -25,6 +26,7 @@ export function createNetworkService(): NetworkService {
 
   return {
     isConnected: () => isConnected,
+    markConnected: () => setConnected(true),
     onChange: changes.subscribe,
     openSocket: openTextSocket,
   };

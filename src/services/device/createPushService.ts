@@ -44,6 +44,7 @@ function toNotificationTap({
     connectionId,
     taskId: readString(content.data?.taskId),
     instanceId: readString(content.data?.instanceId),
+    notificationId: readString(content.data?.notificationId),
   };
 }
 

@@ -1,10 +1,9 @@
 import type { NotificationItem } from '../../api/api.types';
-import { ApiError } from '../../api/ApiError';
+import type { ApiError } from '../../api/ApiError';
 import { refreshTokens } from '../../api/auth/auth.api';
 import { type ApiClient, createApiClient } from '../../api/createApiClient';
 import { createSession, type Session } from '../../api/createSession';
 import type { AppServices } from '../../services/AppServices';
-import type { FileDownloadOptions, StoredFile } from '../../services/FileService';
 import { createPrefetcher, type Prefetcher } from '../cache/createPrefetcher';
 import { createResponseCache, type ResponseCache } from '../cache/createResponseCache';
 import { type AccountSync, createAccountSync } from '../live/createAccountSync';
@@ -14,6 +13,7 @@ import { createDrafts, type Drafts } from '../work/createDrafts';
 import { createOutbox, type Outbox } from '../work/createOutbox';
 import { workActions } from '../work/workSlice';
 import { type AccountStore, createAccountStore } from './createAccountStore';
+import { createDownloader, type Downloader } from './createDownloader';
 import { loadSessionTokens, saveSessionTokens, type SessionOwner } from './sessionStorage';
 import { reachabilityChanged } from './statusSlice';
 
@@ -33,12 +33,7 @@ export interface Account extends SessionOwner, AccountSync {
   directory: string;
   /** Deleted at sign-out. */
   cacheDirectory: string;
-  /** Saves the response for `urlPath` at `path`. Rejects with an `ApiError`. */
-  downloadFile(
-    urlPath: string,
-    path: string,
-    options?: Omit<FileDownloadOptions, 'headers'>,
-  ): Promise<StoredFile>;
+  downloadFile: Downloader;
   /** Stops sending, and writes pending changes. */
   close(): Promise<void>;
 }
@@ -142,13 +137,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     outbox,
     directory,
     cacheDirectory: directory + CACHE_SEGMENT,
-    async downloadFile(urlPath, path, downloadOptions) {
-      if (!isConnected()) throw new ApiError('network');
-      const headers = { Authorization: `Bearer ${await session.getUnexpiredAccessToken()}` };
-      return files.downloadFile(serverUrl + urlPath, path, { ...downloadOptions, headers }).catch(() => {
-        throw new ApiError('server', { message: 'The file could not be downloaded. Try again.' });
-      });
-    },
+    downloadFile: createDownloader({ serverUrl, files, session, isConnected }),
     async close() {
       sync.suspend();
       outbox.stop();

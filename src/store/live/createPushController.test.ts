@@ -152,6 +152,17 @@ describe('delivery', () => {
     expect(listPresentedIds()).toEqual(['1', '2']);
   });
 
+  it('collects notifications in the background task after an unreported reconnection', async () => {
+    const { lifecycle, network } = device.services;
+    lifecycle.setState('background');
+    network.setConnected(false);
+    feed.unshift(buildNotification('1'));
+
+    await runBackgroundSync(device.services);
+
+    expect(listPresentedIds()).toEqual(['1']);
+  });
+
   it('leaves the running app open when the background task ends', async () => {
     const { account } = device;
 

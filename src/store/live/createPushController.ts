@@ -84,7 +84,7 @@ export function createPushController({
       const text = connection.biometricEnabled
         ? { title: connection.name, body: PRIVATE_BODIES[kind] }
         : { title, body };
-      await push.present({ id, ...text, target: { connectionId, taskId, instanceId } });
+      await push.present({ id, ...text, target: { connectionId, taskId, instanceId, notificationId: id } });
     },
   };
 }
