@@ -109,7 +109,7 @@ func (s *Service) redeemCode(ctx context.Context, code, verifier string, use fun
 	err := s.store.Write(ctx, func(queries *store.Queries) error {
 		record, err := queries.TakeAuthorizationCode(hashSecret(code), s.getTime())
 		if err != nil {
-			return replaceNotFound(err, ErrInvalidGrant)
+			return store.ReplaceNotFound(err, ErrInvalidGrant)
 		}
 		err = ErrInvalidGrant
 		if isSameSecret(oauth2.S256ChallengeFromVerifier(verifier), record.CodeChallenge) {
@@ -122,12 +122,4 @@ func (s *Service) redeemCode(ctx context.Context, code, verifier string, use fun
 		return err
 	})
 	return cmp.Or(err, refusal)
-}
-
-// replaceNotFound returns replacement if err is store.ErrNotFound, and err otherwise.
-func replaceNotFound(err, replacement error) error {
-	if errors.Is(err, store.ErrNotFound) {
-		return replacement
-	}
-	return err
 }

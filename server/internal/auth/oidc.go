@@ -76,7 +76,7 @@ func (s *Service) FinishOIDCSignIn(ctx context.Context, state, code string) (red
 	err = s.store.Write(ctx, func(queries *store.Queries) error {
 		user, err := findOrBindUser(queries, identity)
 		if err != nil {
-			return replaceNotFound(err, errNoAccount)
+			return store.ReplaceNotFound(err, errNoAccount)
 		}
 		if user.Disabled {
 			return errNoAccount

@@ -74,7 +74,7 @@ func (s *Service) ResolvePasswordLink(ctx context.Context, token string) (Passwo
 		return PasswordLink{}, ErrInvalidLink
 	}
 	link, err := s.GetPasswordLink(ctx, id)
-	return link, replaceNotFound(err, ErrInvalidLink)
+	return link, store.ReplaceNotFound(err, ErrInvalidLink)
 }
 
 // SetPassword consumes a link from ResolvePasswordLink, stores password, ends all sessions of
@@ -86,7 +86,7 @@ func (s *Service) SetPassword(ctx context.Context, link PasswordLink, password s
 	}
 	return s.store.Write(ctx, func(queries *store.Queries) error {
 		if err := queries.DeletePasswordLink(link.ID); err != nil {
-			return replaceNotFound(err, ErrInvalidLink)
+			return store.ReplaceNotFound(err, ErrInvalidLink)
 		}
 		if err := queries.DeleteAttempts(s.newRateLimitKey(link.Email, "").SubjectHash); err != nil {
 			return err

@@ -95,7 +95,7 @@ func (s *Service) checkBiometricKey(ctx context.Context, caller Caller, key stri
 	if err == nil && !isSameSecret(hashSecret(key), session.BiometricKeyHash) {
 		return errNotConfirmed
 	}
-	return replaceNotFound(err, ErrInvalidToken)
+	return store.ReplaceNotFound(err, ErrInvalidToken)
 }
 
 func (s *Service) checkFreshSignIn(ctx context.Context, caller Caller, code, verifier string) error {

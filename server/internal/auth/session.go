@@ -55,7 +55,7 @@ func (s *Service) Authenticate(ctx context.Context, accessToken string) (Caller,
 	}
 	user, err := s.store.Read(ctx).GetSessionUser(claims.SessionID, s.getTime())
 	if err != nil {
-		return Caller{}, replaceNotFound(err, ErrInvalidToken)
+		return Caller{}, store.ReplaceNotFound(err, ErrInvalidToken)
 	}
 	return Caller{
 		UserID:         user.ID,
@@ -121,7 +121,7 @@ func (s *Service) Refresh(ctx context.Context, refreshToken string) (Tokens, err
 	if err == nil && !isAccepted {
 		err = ErrInvalidGrant
 	}
-	return tokens, replaceNotFound(err, ErrInvalidGrant)
+	return tokens, store.ReplaceNotFound(err, ErrInvalidGrant)
 }
 
 // ListSessions returns up to limit sessions of the caller, newest first, that precede beforeID if it is set.

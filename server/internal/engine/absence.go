@@ -26,7 +26,7 @@ func (e *Engine) GetAbsence(ctx context.Context, caller auth.Caller) (*Absence, 
 	q := e.options.Store.Read(ctx)
 	row, err := q.GetAbsence(caller.UserID, e.getNow())
 	if err != nil {
-		return nil, replaceNotFound(err, nil)
+		return nil, store.ReplaceNotFound(err, nil)
 	}
 	location, err := time.LoadLocation(row.TimeZone)
 	if err != nil {
@@ -80,7 +80,7 @@ func checkSubstitute(q *store.Queries, absence store.Absence, now time.Time) err
 	}
 	other, err := q.GetAbsence(substitute.ID, now)
 	if err != nil {
-		return replaceNotFound(err, nil)
+		return store.ReplaceNotFound(err, nil)
 	}
 	if other.StartsAt.Before(absence.EndsAt) && absence.StartsAt.Before(other.EndsAt) {
 		return newFieldError("substituteId", substitute.DisplayName+" is out of office on some of these days")

@@ -126,7 +126,7 @@ func (e *Engine) checkReportIDs(q *store.Queries) error {
 // RetireDefinition stops new instances of a workflow. Active ones continue.
 func (e *Engine) RetireDefinition(ctx context.Context, id string) error {
 	err := e.options.Store.Write(ctx, func(q *store.Queries) error { return q.SetDefinitionRetired(id, true) })
-	return replaceNotFound(err, problem.Newf(problem.CodeNotFound, "no workflow has the id %q", id))
+	return store.ReplaceNotFound(err, problem.Newf(problem.CodeNotFound, "no workflow has the id %q", id))
 }
 
 // ListDefinitions returns all workflows, retired ones too, by id.
@@ -182,7 +182,7 @@ func (e *Engine) getStartableVersion(q *store.Queries, caller auth.Caller, defin
 	current, err := e.getCurrentDefinition(q, definitionID)
 	switch {
 	case err != nil:
-		return nil, replaceNotFound(err, errWorkflowNotFound)
+		return nil, store.ReplaceNotFound(err, errWorkflowNotFound)
 	case current.IsRetired:
 		return nil, errWorkflowNotFound
 	case !current.CanStart(caller.Groups):

@@ -3,7 +3,6 @@
 package engine
 
 import (
-	"errors"
 	"sync"
 	"time"
 
@@ -69,14 +68,6 @@ var (
 	errInstanceNotFound   = problem.New(problem.CodeNotFound, "This request does not exist, or you do not have access to it.")
 	errAttachmentNotFound = problem.New(problem.CodeNotFound, "This file does not exist, or you do not have access to it.")
 )
-
-// replaceNotFound returns replacement for store.ErrNotFound, and err otherwise.
-func replaceNotFound(err, replacement error) error {
-	if errors.Is(err, store.ErrNotFound) {
-		return replacement
-	}
-	return err
-}
 
 // groupBy collects items by key, in their order.
 func groupBy[Item any](items []Item, getKey func(Item) string) map[string][]Item {

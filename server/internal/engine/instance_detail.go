@@ -79,7 +79,7 @@ func (e *Engine) GetInstance(ctx context.Context, caller auth.Caller, instanceID
 func (e *Engine) loadInstanceSource(q *store.Queries, instanceID string) (source instanceSource, err error) {
 	row, err := q.GetInstance(instanceID)
 	if err != nil {
-		return source, replaceNotFound(err, errInstanceNotFound)
+		return source, store.ReplaceNotFound(err, errInstanceNotFound)
 	}
 	source.row = &row
 	if source.version, source.values, err = e.decodeInstance(q, &row); err != nil {

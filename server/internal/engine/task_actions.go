@@ -94,7 +94,7 @@ func (e *Engine) ReassignTask(ctx context.Context, caller auth.Caller, instanceI
 func (tx *transaction) explainMissingTask(taskID string) error {
 	task, err := tx.q.GetTask(tx.getViewer(), taskID)
 	if err != nil {
-		return replaceNotFound(err, errTaskNotFound)
+		return store.ReplaceNotFound(err, errTaskNotFound)
 	}
 	if task.InstanceID != tx.instance.ID {
 		return errTaskNotFound
@@ -150,7 +150,7 @@ func getOpenTask(q *store.Queries, viewer store.Viewer, taskID string) (store.Vi
 	task, err := q.GetTask(viewer, taskID)
 	switch {
 	case err != nil:
-		return store.ViewedTask{}, replaceNotFound(err, errTaskNotFound)
+		return store.ViewedTask{}, store.ReplaceNotFound(err, errTaskNotFound)
 	case !task.IsAccessible && task.ClosedByID != viewer.UserID && task.Assignee.GetUserID() != viewer.UserID:
 		return store.ViewedTask{}, errTaskNotFound
 	case !task.IsOpen():

@@ -71,7 +71,7 @@ func (tx *transaction) getViewer() store.Viewer {
 func (tx *transaction) lockVisibleInstance(instanceID string) error {
 	instance, err := tx.q.LockInstance(instanceID)
 	if err != nil {
-		return replaceNotFound(err, errInstanceNotFound)
+		return store.ReplaceNotFound(err, errInstanceNotFound)
 	}
 	if canView, err := tx.q.CanViewInstance(tx.getViewer(), instanceID); err != nil || !canView {
 		return cmp.Or[error](err, errInstanceNotFound)
@@ -83,7 +83,7 @@ func (tx *transaction) lockVisibleInstance(instanceID string) error {
 func (tx *transaction) lockTask(taskID string) (*store.ViewedTask, error) {
 	instance, err := tx.q.LockTaskInstance(taskID)
 	if err != nil {
-		return nil, replaceNotFound(err, errTaskNotFound)
+		return nil, store.ReplaceNotFound(err, errTaskNotFound)
 	}
 	if err := tx.loadInstance(&instance); err != nil {
 		return nil, err

@@ -17,6 +17,14 @@ import (
 // ErrNotFound is returned by a query for one row that matches none.
 var ErrNotFound = gorm.ErrRecordNotFound
 
+// ReplaceNotFound returns replacement if err is ErrNotFound, and otherwise err.
+func ReplaceNotFound(err, replacement error) error {
+	if errors.Is(err, ErrNotFound) {
+		return replacement
+	}
+	return err
+}
+
 // Options selects the database.
 type Options struct {
 	// DataDir holds the SQLite file. It is created if it does not exist.
