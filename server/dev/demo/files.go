@@ -3,6 +3,7 @@ package demo
 import (
 	"bytes"
 	"context"
+	"encoding/binary"
 	"errors"
 	"fmt"
 	"image"
@@ -10,7 +11,9 @@ import (
 	"image/draw"
 	"image/jpeg"
 	"io"
+	"math"
 	"mime/multipart"
+	"strconv"
 
 	"codeberg.org/go-pdf/fpdf"
 
@@ -20,8 +23,10 @@ import (
 
 // file is an attachment whose content is drawn when it is uploaded.
 type file struct {
-	name         string
-	kind         string
+	name string
+	kind string
+	// durationSec is set for a voice note only.
+	durationSec  int
 	writeContent func(io.Writer) error
 }
 
@@ -33,8 +38,11 @@ func (s *seeder) uploadFile(ctx context.Context, caller auth.Caller, attached fi
 		return "", err
 	}
 	id = store.NewID()
-	err = errors.Join(attached.writeContent(content), form.WriteField("id", id), form.WriteField("kind", attached.kind), form.Close())
-	if err == nil {
+	err = errors.Join(attached.writeContent(content), form.WriteField("id", id), form.WriteField("kind", attached.kind))
+	if attached.durationSec > 0 {
+		err = errors.Join(err, form.WriteField("durationSec", strconv.Itoa(attached.durationSec)))
+	}
+	if err = errors.Join(err, form.Close()); err == nil {
 		_, err = s.attachments.Upload(ctx, caller, multipart.NewReader(&body, form.Boundary()))
 	}
 	return id, err
@@ -104,5 +112,36 @@ func newRackPhoto(name string) file {
 			fillRectangle(56+upright*412, 20, 24, 630, 36, 84, 160)
 		}
 		return jpeg.Encode(output, canvas, &jpeg.Options{Quality: 80})
+	}}
+}
+
+// newAlarmRecording returns a voice note of a beeping alarm, as 8-bit mono WAV.
+func newAlarmRecording(name string) file {
+	const (
+		durationSec  = 6
+		sampleRateHz = 8000
+		toneHz       = 880
+		sampleCount  = durationSec * sampleRateHz
+	)
+	return file{name: name, kind: "voice", durationSec: durationSec, writeContent: func(output io.Writer) error {
+		samples := make([]byte, sampleCount)
+		for index := range samples {
+			samples[index] = 128 // silence
+			if isBeeping := index%sampleRateHz < sampleRateHz/3; isBeeping {
+				samples[index] = byte(128 + 24*math.Sin(2*math.Pi*toneHz*float64(index)/sampleRateHz))
+			}
+		}
+		parts := []any{
+			[]byte("RIFF"), uint32(36 + sampleCount), []byte("WAVE"),
+			// Chunk size, PCM, channel count, sample rate, byte rate, block size and bits per sample.
+			[]byte("fmt "), uint32(16), uint16(1), uint16(1), uint32(sampleRateHz), uint32(sampleRateHz), uint16(1), uint16(8),
+			[]byte("data"), uint32(sampleCount), samples,
+		}
+		for _, part := range parts {
+			if err := binary.Write(output, binary.LittleEndian, part); err != nil {
+				return err
+			}
+		}
+		return nil
 	}}
 }

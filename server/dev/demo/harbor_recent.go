@@ -126,7 +126,7 @@ func listRecentInspections(s *seeder) []scenario {
 		}),
 		newScenario(id, 7*hour, harborAmara, fieldValues{
 			"assetTag": "AS-002209", "condition": "Unsafe", "hoursRun": 5310, "defect": "The brakes fade on the ramp. I have taken the key out.",
-			"location": s.newQuayLocation(7 * hour),
+			"location": s.newQuayLocation(7 * hour), "evidence": newAlarmRecording("Brake warning.wav"),
 		}),
 		newScenario(id, 9*day, harborMira, fieldValues{"assetTag": "AS-003120", "condition": "Good", "hoursRun": 402},
 			withdrawInstance(8*day+22*hour, harborMira, "I scanned the wrong truck."),
