@@ -24,7 +24,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 // react-native-modal and react-native-toast-notifications use two deprecated React Native exports.
 const printWarning = console.warn;
 console.warn = (message, ...details) => {
-  if (!/^(InteractionManager|SafeAreaView) has been deprecated/.test(message)) printWarning(message, ...details);
+  if (!/^(InteractionManager|SafeAreaView) has been deprecated/.test(message))
+    printWarning(message, ...details);
 };
 
 // redux-persist's write interval runs for a second after its store closes, and Jest waits only half that.
