@@ -17,6 +17,10 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   forbidOnly: true,
   reporter: 'list',
+  projects: [
+    { name: 'tests', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: 'captureScreenshots.ts', timeout: 600_000 },
+  ],
   webServer: {
     command: `npx expo serve dev/dist --port ${previewPort}`,
     url: previewUrl,

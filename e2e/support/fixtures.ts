@@ -30,6 +30,23 @@ export async function enterCredentials(page: Page, buttonName: string, email: st
 
 const submitForm = (form: HTMLFormElement) => form.requestSubmit();
 
+/** Opens the preview on a fresh device and signs in with biometric unlock off. */
+export async function signIn(page: Page, serverUrl: string, email: string): Promise<void> {
+  await page.goto('/?panel=hidden');
+  await addConnection(page, serverUrl);
+  await enterCredentials(page, 'Sign in', email);
+  await pressButton(page, 'Not now');
+  await expect(page.getByRole('tab', { name: 'Inbox' })).toBeVisible();
+}
+
+export async function openTab(page: Page, name: string): Promise<void> {
+  await page.getByRole('tab', { name }).click();
+}
+
+export async function setAirplaneMode(page: Page, isOn: boolean): Promise<void> {
+  await page.evaluate((isConnected) => window.previewServices.network.setConnected(isConnected), !isOn);
+}
+
 export const test = base.extend<Fixtures>({
   seed: ['minimal', { option: true }],
 
@@ -44,11 +61,7 @@ export const test = base.extend<Fixtures>({
     await provide(async (email) => {
       const page = await (await browser.newContext()).newPage();
       pages.push(page);
-      await page.goto('/?panel=hidden');
-      await addConnection(page, server.getUrl());
-      await enterCredentials(page, 'Sign in', email);
-      await pressButton(page, 'Not now');
-      await expect(page.getByRole('tab', { name: 'Inbox' })).toBeVisible();
+      await signIn(page, server.getUrl(), email);
       return page;
     });
     await Promise.all(pages.map((page) => page.context().close()));
