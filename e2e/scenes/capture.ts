@@ -46,7 +46,7 @@ const deviceInput: SceneFlow = {
     await recordScene('scanner-no-match', 'No workflow for this code');
     await pressButton(page, 'Type the code');
     await page.getByRole('textbox', { name: 'Code' }).fill('AS-004512');
-    await recordScene('scanner-typed-code', 'Use this code');
+    await recordScene('scanner-typed-code', page.getByLabel('Use this code'));
     await pressButton(page, 'Use this code');
 
     await page.getByRole('radio', { name: 'Good' }).click();

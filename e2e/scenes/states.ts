@@ -151,7 +151,7 @@ const offline: SceneFlow = {
     await pressButton(page, /^Discard/);
     await recordScene('outbox-discard', 'Discard this draft?');
     await pressButton(page, 'Yes, discard');
-    await recordScene('outbox-empty', 'Nothing waiting to send');
+    await recordScene('outbox-sent', /^Sent /);
   },
 };
 

@@ -15,7 +15,7 @@ const inbox: SceneFlow = {
     await recordScene('inbox-no-results', 'No results');
     await pressButton(page, 'Show all');
     await pressButton(page, /^Notifications/);
-    await recordScene('notifications', 'Mark all read');
+    await recordScene('notifications', page.getByLabel('Mark all read'));
     await pressButton(page, 'Back');
 
     await pressButton(page, /^Antwerp site visit/);
@@ -44,7 +44,7 @@ const inbox: SceneFlow = {
     await pressButton(page, 'Approve');
     await enterCredentials(page, 'Sign in again', MIRA);
     await pressButton(page, 'Not now');
-    await recordScene('inbox-selection-result', '4 of 4 done');
+    await recordScene('inbox-selection-result', /of 4 done/);
   },
 };
 

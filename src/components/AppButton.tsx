@@ -2,7 +2,7 @@ import { ActivityIndicator, Pressable } from 'react-native';
 
 import { useAppTheme } from '../theme';
 import { AppIcon, type IconName } from './AppIcon';
-import { AppText } from './AppText';
+import { AppText, MAX_CONTROL_TEXT_SCALE } from './AppText';
 
 const VARIANTS = {
   primary: { containerClass: 'bg-primary', color: 'onPrimary' },
@@ -56,7 +56,12 @@ export function AppButton({
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isBusy && <AppIcon name={icon} size={isCompact ? 16 : 20} color={color} />}
-      <AppText variant={isCompact ? 'label' : 'cardTitle'} color={color} className="shrink text-center">
+      <AppText
+        variant={isCompact ? 'label' : 'cardTitle'}
+        color={color}
+        maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
+        className="shrink text-center"
+      >
         {label}
       </AppText>
     </Pressable>

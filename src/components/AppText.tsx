@@ -5,16 +5,20 @@ import { useAppTheme, type ColorToken } from '../theme';
 const WEIGHT_CLASSES = { regular: 'font-regular', semibold: 'font-semibold', bold: 'font-bold' };
 type FontWeight = keyof typeof WEIGHT_CLASSES;
 
+/** Limits the text of buttons, pills and badges, which share a line or stay on screen while it scrolls. */
+export const MAX_CONTROL_TEXT_SCALE = 1.5;
+
+// Larger variants scale less, as the system's own text styles do, so that a word still fits on a line.
 const VARIANTS = {
-  display: { sizeClass: 'text-display', weight: 'bold' },
-  screenTitle: { sizeClass: 'text-screen-title', weight: 'bold' },
-  heading: { sizeClass: 'text-heading', weight: 'bold' },
-  cardTitle: { sizeClass: 'text-card-title', weight: 'semibold' },
-  body: { sizeClass: 'text-body', weight: 'regular' },
-  label: { sizeClass: 'text-secondary', weight: 'semibold' },
-  secondary: { sizeClass: 'text-secondary', weight: 'regular' },
-  caption: { sizeClass: 'text-caption', weight: 'regular' },
-  tabLabel: { sizeClass: 'text-tab-label', weight: 'regular' },
+  display: { sizeClass: 'text-display', weight: 'bold', maxScale: 1.3 },
+  screenTitle: { sizeClass: 'text-screen-title', weight: 'bold', maxScale: 1.4 },
+  heading: { sizeClass: 'text-heading', weight: 'bold', maxScale: 1.5 },
+  cardTitle: { sizeClass: 'text-card-title', weight: 'semibold', maxScale: 1.75 },
+  body: { sizeClass: 'text-body', weight: 'regular', maxScale: 2 },
+  label: { sizeClass: 'text-secondary', weight: 'semibold', maxScale: 2 },
+  secondary: { sizeClass: 'text-secondary', weight: 'regular', maxScale: 2 },
+  caption: { sizeClass: 'text-caption', weight: 'regular', maxScale: 2 },
+  tabLabel: { sizeClass: 'text-tab-label', weight: 'regular', maxScale: 1.2 },
 } as const;
 
 export interface AppTextProps extends TextProps {
@@ -35,7 +39,7 @@ export function AppText({
   const { colors } = useAppTheme();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={VARIANTS[variant].maxScale}
       {...textProps}
       className={`${VARIANTS[variant].sizeClass} ${WEIGHT_CLASSES[weight]} ${className}`}
       style={[{ color: colors[color] }, style]}

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 
 import { TONE_COLORS, type Tone } from '../theme';
 import { AppIcon, type IconName } from './AppIcon';
@@ -9,6 +9,9 @@ const SIZES = {
   hero: { containerClass: 'h-24 w-24 self-center rounded-pill', iconSize: 46 },
 };
 
+/** From this text size on, a row needs its whole width for its text. */
+const LARGE_FONT_SCALE = 1.5;
+
 interface IconTileProps {
   icon: IconName;
   tone?: Tone;
@@ -18,6 +21,8 @@ interface IconTileProps {
 export function IconTile({ icon, tone = 'primary', size = 'row' }: IconTileProps) {
   const { foreground, backgroundClass } = TONE_COLORS[tone];
   const { containerClass, iconSize } = SIZES[size];
+  const { fontScale } = useWindowDimensions();
+  if (size === 'row' && fontScale >= LARGE_FONT_SCALE) return null;
   return (
     <View className={`items-center justify-center ${containerClass} ${backgroundClass}`}>
       <AppIcon name={icon} size={iconSize} color={foreground} />

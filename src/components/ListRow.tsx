@@ -6,7 +6,8 @@ import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 
-const ROW_CLASS = 'min-h-14 flex-row items-center gap-3 px-card-padding py-3';
+// A trailing control moves to its own line when it would leave the title too little width.
+const ROW_CLASS = 'min-h-14 flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1 px-card-padding py-3';
 
 interface ListRowProps {
   title: string;
@@ -34,7 +35,7 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View className="flex-1">
+      <View className="shrink grow basis-28">
         <AppText variant="cardTitle">{title}</AppText>
         {!!subtitle && (
           <AppText variant="secondary" color="textMuted">

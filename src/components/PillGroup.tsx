@@ -1,6 +1,6 @@
 import { Pressable, View } from 'react-native';
 
-import { AppText } from './AppText';
+import { AppText, MAX_CONTROL_TEXT_SCALE } from './AppText';
 
 export interface PillOption<Value extends string> {
   value: Value;
@@ -40,7 +40,11 @@ export function PillGroup<Value extends string>({
             className="min-h-touch max-w-full justify-center py-1 active:opacity-70"
           >
             <View className={`min-w-touch items-center rounded-sheet border px-4 py-2 ${colorClass}`}>
-              <AppText variant="label" color={isSelected ? 'background' : 'textMuted'}>
+              <AppText
+                variant="label"
+                maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
+                color={isSelected ? 'background' : 'textMuted'}
+              >
                 {option.label}
               </AppText>
             </View>

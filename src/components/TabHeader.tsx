@@ -20,7 +20,7 @@ export function TabHeader({ title, switcher, actions }: TabHeaderProps) {
         <AppText
           role="heading"
           variant="screenTitle"
-          maxFontSizeMultiplier={1.4}
+
           className="pointer-events-none"
         >
           {title}

@@ -1,13 +1,19 @@
 import { View } from 'react-native';
 
 import { TONE_COLORS, type Tone } from '../theme';
-import { AppText } from './AppText';
+import { AppText, MAX_CONTROL_TEXT_SCALE } from './AppText';
 
 export function ToneBadge({ label, tone = 'primary' }: { label: string; tone?: Tone }) {
   const { foreground, backgroundClass } = TONE_COLORS[tone];
   return (
     <View className={`max-w-full rounded-pill px-2.5 py-1 ${backgroundClass}`}>
-      <AppText variant="caption" weight="semibold" color={foreground} numberOfLines={1}>
+      <AppText
+        variant="caption"
+        weight="semibold"
+        color={foreground}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
+      >
         {label}
       </AppText>
     </View>

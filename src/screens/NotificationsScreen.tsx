@@ -3,7 +3,7 @@ import { useCallback, useMemo } from 'react';
 import type { NotificationItem } from '../api/api.types';
 import { toApiError } from '../api/ApiError';
 import {
-  AppButton,
+  IconButton,
   LoadErrorState,
   ScreenFrame,
   SectionHeading,
@@ -83,12 +83,11 @@ export function NotificationsScreen({ navigation }: AppScreenProps<'Notification
         onBack={navigation.goBack}
         actions={
           Boolean(feed.data?.unreadCount) && (
-            <AppButton
+            <IconButton
+              icon="checkmark-done"
               label="Mark all read"
-              variant="plain"
-              size="compact"
+              color="primaryText"
               onPress={markAllRead}
-              className="mr-1"
             />
           )
         }

@@ -37,14 +37,14 @@ export function InboxCounts({ counts, activeFilter, onFilterChange }: InboxCount
             <AppText
               variant="heading"
               color={isActive ? 'onPrimary' : idleCountColor}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={1.2}
             >
               {count}
             </AppText>
             <AppText
               variant="secondary"
               color={isActive ? 'onPrimary' : 'textMuted'}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={1.2}
             >
               {label}
             </AppText>

@@ -31,7 +31,7 @@ function WelcomeView({ navigation }: { navigation: Navigation }) {
       <ScreenScrollView>
         <View className="max-w-sm grow items-center justify-center gap-2 self-center py-8">
           <BrandMark />
-          <AppText role="heading" variant="screenTitle" maxFontSizeMultiplier={1.4} className="mt-4">
+          <AppText role="heading" variant="screenTitle" className="mt-4">
             Countersign
           </AppText>
           <AppText color="textMuted" className="text-center">
