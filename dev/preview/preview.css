@@ -6,3 +6,8 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* A multiline input starts at one line and grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -5,7 +5,7 @@ import { useAppTheme, type ColorToken } from '../theme';
 const WEIGHT_CLASSES = { regular: 'font-regular', semibold: 'font-semibold', bold: 'font-bold' };
 type FontWeight = keyof typeof WEIGHT_CLASSES;
 
-/** Limits the text of buttons, pills and badges, which share a line or stay on screen while it scrolls. */
+/** Limits buttons, pills, badges and banners, which share a line or stay on screen while it scrolls. */
 export const MAX_CONTROL_TEXT_SCALE = 1.5;
 
 // Larger variants scale less, as the system's own text styles do, so that a word still fits on a line.
@@ -18,7 +18,7 @@ const VARIANTS = {
   label: { sizeClass: 'text-secondary', weight: 'semibold', maxScale: 2 },
   secondary: { sizeClass: 'text-secondary', weight: 'regular', maxScale: 2 },
   caption: { sizeClass: 'text-caption', weight: 'regular', maxScale: 2 },
-  tabLabel: { sizeClass: 'text-tab-label', weight: 'regular', maxScale: 1.2 },
+  tabLabel: { sizeClass: 'text-tab-label', weight: 'regular', maxScale: 1.1 },
 } as const;
 
 export interface AppTextProps extends TextProps {

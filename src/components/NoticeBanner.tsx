@@ -4,7 +4,7 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { TONE_COLORS, type Tone } from '../theme';
 import { AppButton } from './AppButton';
 import { AppIcon, type IconName } from './AppIcon';
-import { AppText } from './AppText';
+import { AppText, MAX_CONTROL_TEXT_SCALE } from './AppText';
 
 export const TONE_ICONS: Record<Tone, IconName> = {
   primary: 'information-circle',
@@ -38,6 +38,7 @@ export function NoticeBanner({
         role={isError ? 'alert' : undefined}
         variant="secondary"
         color={foreground}
+        maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
         className="flex-1 py-3"
       >
         {message}

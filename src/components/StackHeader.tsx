@@ -5,6 +5,9 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { READABLE_CONTENT_CLASS } from './ScreenFrame';
 
+/** Keeps a request number on one line between the back button and two actions. */
+const MAX_TEXT_SCALE = 1.25;
+
 interface StackHeaderProps {
   title: string;
   subtitle?: string;
@@ -26,11 +29,16 @@ export function StackHeader({ title, subtitle, onBack, backIcon = 'arrow-back', 
         />
       )}
       <View className="flex-1">
-        <AppText role="heading" variant="cardTitle" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+        <AppText role="heading" variant="cardTitle" numberOfLines={2} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText variant="secondary" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+          <AppText
+            variant="secondary"
+            color="textMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          >
             {subtitle}
           </AppText>
         )}

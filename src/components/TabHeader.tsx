@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrowWidth } from '../hooks/useIsNarrowWidth';
 import { AppText } from './AppText';
 import { READABLE_CONTENT_CLASS } from './ScreenFrame';
 
@@ -13,13 +14,14 @@ interface TabHeaderProps {
 }
 
 export function TabHeader({ title, switcher, actions }: TabHeaderProps) {
+  const titleVariant = useIsNarrowWidth() ? 'heading' : 'screenTitle';
   return (
     <View className={`min-h-[76px] flex-row items-end gap-2 pb-2 ${READABLE_CONTENT_CLASS}`}>
       <View className="flex-1 items-start">
         {switcher}
         <AppText
           role="heading"
-          variant="screenTitle"
+          variant={titleVariant}
 
           className="pointer-events-none"
         >

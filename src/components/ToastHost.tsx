@@ -5,24 +5,33 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastContainer from 'react-native-toast-notifications';
 
 import { ShowToastContext } from '../hooks/useShowToast';
-import { TONE_COLORS, type Tone } from '../theme';
+import { TONE_COLORS, useAppTheme, type Tone } from '../theme';
 import { AppIcon } from './AppIcon';
-import { AppText } from './AppText';
+import { AppText, MAX_CONTROL_TEXT_SCALE } from './AppText';
 import { TONE_ICONS } from './NoticeBanner';
 
 const TOAST_DURATION_MS = 4000;
 
 function ToastContent({ message, tone }: { message: string; tone: Tone }) {
+  const { colors } = useAppTheme();
   return (
-    <View
-      accessible
-      role="alert"
-      className="mx-screen-gutter mt-2 max-w-sheet flex-row items-center gap-3 rounded-card border border-input-border bg-surface px-4 py-3.5"
-    >
-      <AppIcon name={TONE_ICONS[tone]} size={22} color={TONE_COLORS[tone].foreground} />
-      <AppText weight="semibold" className="shrink">
-        {message}
-      </AppText>
+    <View className="w-full max-w-sheet px-3 pt-2">
+      <View
+        accessible
+        role="alert"
+        className="min-h-16 flex-row items-center gap-3 rounded-card px-4 py-3"
+        style={{ backgroundColor: colors[TONE_COLORS[tone].foreground] }}
+      >
+        <AppIcon name={TONE_ICONS[tone]} size={22} color="surface" />
+        <AppText
+          weight="semibold"
+          color="surface"
+          maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
+          className="shrink"
+        >
+          {message}
+        </AppText>
+      </View>
     </View>
   );
 }

@@ -42,13 +42,7 @@ function TabButton({ label, icon, activeIcon, isActive, onPress }: TabButtonProp
       >
         <AppIcon name={isActive ? activeIcon : icon} size={22} color={color} />
       </View>
-      <AppText
-        variant="tabLabel"
-        weight={isActive ? 'semibold' : 'regular'}
-        color={color}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
-      >
+      <AppText variant="tabLabel" weight={isActive ? 'semibold' : 'regular'} color={color} numberOfLines={1}>
         {label}
       </AppText>
     </Pressable>

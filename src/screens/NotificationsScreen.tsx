@@ -36,7 +36,15 @@ function insertDayHeadings(notifications: NotificationItem[]): FeedRow[] {
 
 function FeedFallback({ feed }: { feed: NotificationFeed }) {
   if (feed.isLoading) return <SkeletonRows />;
-  if (!feed.data && feed.error) return <LoadErrorState message={feed.error.message} onRetry={feed.refresh} />;
+  if (!feed.data && feed.error) {
+    return (
+      <LoadErrorState
+        title="Couldn’t load your notifications"
+        message={feed.error.message}
+        onRetry={feed.refresh}
+      />
+    );
+  }
   return (
     <StateMessage
       icon="notifications-outline"

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useAccount, useAccountSelector } from '../../../context/AccountContext';
 import { useIsDraftLocked } from '../../hooks/useDrafts';
+import { useIsNarrowWidth } from '../../hooks/useIsNarrowWidth';
 import { useShowToast } from '../../hooks/useShowToast';
 import { useStorageFailure } from '../../hooks/useStorageFailure';
 import { AppButton, AppIcon, AppText, ConfirmSheet } from '..';
@@ -14,12 +15,13 @@ function useHasEditableDraft(draftId: string): boolean {
 
 export function DraftStatus({ draftId }: { draftId: string }) {
   const { failure } = useStorageFailure();
+  const isNarrow = useIsNarrowWidth();
   if (!useHasEditableDraft(draftId) || failure) return null;
   return (
     <View className="flex-row items-center gap-1.5 pr-3">
       <AppIcon name="checkmark-circle" size={16} color="textMuted" />
       <AppText variant="secondary" color="textMuted" maxFontSizeMultiplier={1.2}>
-        Draft saved
+        {isNarrow ? 'Saved' : 'Draft saved'}
       </AppText>
     </View>
   );

@@ -56,7 +56,13 @@ function PersonSearch({ onPick, excludedIds = [] }: Pick<PersonPickerSheetProps,
   function renderEmptyState() {
     if (list.isLoading && !offlinePeople) return <SkeletonRows rowCount={3} />;
     if (list.error && !list.data && !offlinePeople)
-      return <LoadErrorState message={list.error.message} onRetry={list.refresh} />;
+      return (
+        <LoadErrorState
+          title="Couldn’t load your colleagues"
+          message={list.error.message}
+          onRetry={list.refresh}
+        />
+      );
     return <NoResultsState query={query} onClear={() => setSearchText('')} />;
   }
 

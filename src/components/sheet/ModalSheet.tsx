@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View, useWindowDimensions } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -39,6 +39,7 @@ export interface ModalSheetProps extends PropsWithChildren {
 export function ModalSheet({ isVisible, onClosed, ...panelProps }: ModalSheetProps) {
   const { colors } = useAppTheme();
   const { isMounted, isOnTop, release } = useSheetPresentation(isVisible);
+  const { width, height } = useWindowDimensions();
   const durationMs = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
 
   const finishClosing = useEffectEvent(() => {
@@ -69,6 +70,9 @@ export function ModalSheet({ isVisible, onClosed, ...panelProps }: ModalSheetPro
           style={{ flex: 1, backgroundColor: colors.scrim }}
         />
       }
+      // The library measures the window itself only at mount and on a private native event.
+      deviceWidth={width}
+      deviceHeight={height}
       backdropOpacity={0.55}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
@@ -99,7 +103,7 @@ function SheetPanel({
   const content = (
     <View className={`gap-card-gap px-screen-gutter ${isScrollable ? '' : 'flex-1'}`}>
       {icon && <IconTile icon={icon} tone={tone} size="sheet" />}
-      <AppText role="heading" variant="heading" className="px-8 text-center">
+      <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.3} className="px-8 text-center">
         {title}
       </AppText>
       {children}

@@ -89,7 +89,13 @@ export function SignedInDevicesScreen({ navigation }: AppScreenProps<'SignedInDe
         refreshControl={<RefreshControl refreshing={sessions.isRefreshing} onRefresh={sessions.refresh} />}
       >
         {sessions.isLoading && <SkeletonRows rowCount={2} />}
-        {error && !sessions.data && <LoadErrorState message={error.message} onRetry={sessions.refresh} />}
+        {error && !sessions.data && (
+          <LoadErrorState
+            title="Couldn’t load your devices"
+            message={error.message}
+            onRetry={sessions.refresh}
+          />
+        )}
         {sessions.data && (
           <>
             {error && (

@@ -1,7 +1,8 @@
-import { ActivityIndicator, Pressable, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import { useServices } from '../../../../context/ServicesContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useIsNarrowWidth } from '../../../hooks/useIsNarrowWidth';
 import { useLocationCapture, type LocationFailure } from '../../../hooks/useLocationCapture';
 import { formatTimestamp } from '../../../lib/dates';
 import { isLocationValue } from '../../../lib/fields';
@@ -9,9 +10,6 @@ import { useAppTheme } from '../../../theme';
 import { AppText, IconButton, IconTile, LabeledControl, NoticeBanner } from '../..';
 import { usePendingCapture } from '../FormSession';
 import { useFieldValue, type FieldInputProps } from './useFieldValue';
-
-/** On a narrower window the coordinates would wrap between the icon and both actions. */
-const MIN_WIDTH_WITH_ICON = 360;
 
 const FAILURE_MESSAGES: Record<LocationFailure, string> = {
   denied: 'Location access is off. Allow it in the settings.',
@@ -39,7 +37,8 @@ export function LocationFieldInput(props: FieldInputProps) {
   const canClear = hasValue && !captions.isRequired;
   const { title, subtitle } = describeLocation(value);
   const failureMessage = failure && FAILURE_MESSAGES[failure];
-  const hasRoomForIcon = useWindowDimensions().width >= MIN_WIDTH_WITH_ICON || !canClear;
+  // In a narrow window the coordinates would wrap between the icon and both actions.
+  const hasRoomForIcon = !useIsNarrowWidth() || !canClear;
   useAnnouncement(failureMessage);
   usePendingCapture(isLocating);
 
