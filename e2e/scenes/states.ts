@@ -110,6 +110,12 @@ const emptyLists: SceneFlow = {
   },
 };
 
+async function sendBack(page: Page, taskName: RegExp) {
+  await pressButton(page, taskName);
+  await page.getByRole('textbox', { name: 'Comment' }).fill('Please check the amounts.');
+  await pressButton(page, 'Send back');
+}
+
 const offline: SceneFlow = {
   name: 'offline and outbox',
   seed: 'full',
@@ -130,11 +136,22 @@ const offline: SceneFlow = {
     await openDetailScreens((sceneName) => recordScene(`${sceneName}-offline`, offlineBanner));
 
     await openTab(page, 'Inbox');
-    for (const rowName of [/^Dock scanners/, /^Antwerp site visit/]) {
-      await pressButton(page, rowName);
-      await page.getByRole('textbox', { name: 'Comment' }).fill('Please check the amounts.');
-      await pressButton(page, 'Send back');
-    }
+    await pressButton(page, /^Dock scanners/);
+    await pressButton(page, /Supplier quote\.pdf/);
+    await recordScene('document-offline', 'Couldn’t open this file');
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Back');
+
+    await sendBack(page, /^Antwerp site visit/);
+    await pressButton(page, 'View outbox');
+    await pressButton(page, /^Discard/);
+    await recordScene('outbox-discard', 'Discard this draft?');
+    await pressButton(page, 'Yes, discard');
+    await recordScene('outbox-empty', 'Nothing waiting to send');
+    await pressButton(page, 'Back');
+
+    await sendBack(page, /^Dock scanners/);
+    await sendBack(page, /^Antwerp site visit/);
     await expect(page.getByRole('alert')).toHaveCount(0);
     for (const [sceneName, tabName] of Object.entries(LIST_TABS)) {
       await openTab(page, tabName);
@@ -144,14 +161,12 @@ const offline: SceneFlow = {
     await recordScene('outbox-queued', 'Queued');
 
     const otherDevice = await ApiUser.signIn(server.getUrl(), MIRA);
-    const [overdueTask] = await otherDevice.listTasks();
-    await otherDevice.completeTask(overdueTask.instanceId, 'approve');
+    const overdueTask = (await otherDevice.listTasks()).find(({ title }) =>
+      title.startsWith('Dock scanners'),
+    );
+    await otherDevice.completeTask(overdueTask?.instanceId ?? '', 'approve');
     await setAirplaneMode(page, false);
     await recordScene('outbox-failed', 'Your answers are kept.');
-    await pressButton(page, /^Discard/);
-    await recordScene('outbox-discard', 'Discard this draft?');
-    await pressButton(page, 'Yes, discard');
-    await recordScene('outbox-sent', /^Sent /);
   },
 };
 

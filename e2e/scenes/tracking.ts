@@ -44,6 +44,11 @@ const reports: SceneFlow = {
     await pressButton(page, 'Close');
     await pressButton(page, 'Export');
     await recordScene('report-export', 'Excel workbook');
+    await pressButton(page, 'Close');
+    await pressButton(page, 'Back');
+    await pressButton(page, /^Expenses by person/);
+    await page.getByRole('radio', { name: 'Cancelled' }).click();
+    await recordScene('report-no-results', 'No results');
   },
 };
 

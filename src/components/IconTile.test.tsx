@@ -3,18 +3,21 @@ import { Dimensions } from 'react-native';
 
 import { IconTile } from './IconTile';
 
-function findRowIcon(fontScale: number) {
+function renderRowTile(fontScale: number) {
   Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
   render(<IconTile icon="cart-outline" />);
-  return screen.queryByTestId('icon-cart-outline', { includeHiddenElements: true });
 }
 
 describe('IconTile', () => {
-  it('leads a row at the default text size', () => {
-    expect(findRowIcon(1)).not.toBeNull();
+  it('leads a row at the default text size', async () => {
+    renderRowTile(1);
+
+    expect(await screen.findByTestId('icon-cart-outline', { includeHiddenElements: true })).toBeTruthy();
   });
 
   it('leaves the width of a row to large text', () => {
-    expect(findRowIcon(2)).toBeNull();
+    renderRowTile(2);
+
+    expect(screen.toJSON()).toBeNull();
   });
 });
