@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
 import moment from 'moment';
-import { type AccessibilityState, StyleSheet } from 'react-native';
+import { type AccessibilityState, Dimensions, StyleSheet } from 'react-native';
 
 import type { FakeServices } from '../dev/fakes/createFakeServices';
 import { ApiUser, DEV_PASSWORD } from '../dev/testing/ApiUser';
@@ -40,6 +40,8 @@ async function submitPasswordChange(currentPassword: string, newPassword: string
 }
 
 test('acceptance check 12: in the dark theme the Inbox and menu icons are light on a dark background', async () => {
+  // Jest's window reports 200% text, at which rows have no icon.
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
   await launchWithApprovals(['Dock scanners']);
   await openTab('Settings');
 

@@ -42,6 +42,7 @@ export async function scaleText(page: Page, fontScale: number): Promise<void> {
     // All sizes are read before any is written, because nested text inherits its size.
     const elements = [...document.body.querySelectorAll('*')].filter(hasOwnText);
     const changes = elements.map((element) => ({ element, style: getScaledStyle(element) }));
-    for (const { element, style } of changes) element.animate(style, { id: ANIMATION_ID, fill: 'forwards' });
+    for (const { element, style } of changes)
+      element.animate([style], { id: ANIMATION_ID, fill: 'forwards' });
   }, fontScale);
 }
