@@ -2,13 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { ApiUser } from '../dev/testing/ApiUser';
 import type { InstanceDetail } from '../src/api/api.types';
-import { expect, pressButton, test } from './support/fixtures';
+import { expect, pressButton, setAirplaneMode, test } from './support/fixtures';
 
 const TOMAS = 'tomas@harbor.example';
-
-async function setAirplaneMode(page: Page, isOn: boolean) {
-  await page.evaluate((isConnected) => window.previewServices.network.setConnected(isConnected), !isOn);
-}
 
 async function captureEverything(page: Page) {
   await pressButton(page, 'Scan Battery serial');
