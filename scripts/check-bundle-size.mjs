@@ -1,4 +1,5 @@
 // Prints the size of each exported Hermes bundle, and fails when one is over the limit.
+// Like both release builds, the export writes debug information to a source map, not to the bundle.
 import { readFileSync, statSync } from 'node:fs';
 
 const MAX_BUNDLE_MB = 7;
