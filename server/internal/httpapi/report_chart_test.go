@@ -39,6 +39,30 @@ func TestChartAppliesTheFilter(t *testing.T) {
 	assert.Equal(t, 2.0, getReportChart(t, f.manager, "/reports/costs/chart?status=Active").Total)
 }
 
+func TestChartMovesAChangedInstanceToItsNewTotal(t *testing.T) {
+	f := newReportFixture(t)
+	f.startInstances(`{"centre":"Fleet","total":1.5}`, `{"centre":"IT","total":2}`)
+	require.Equal(t, 3.5, getReportChart(t, f.manager, "/reports/costs/chart?status=Active").Total)
+
+	f.approveOldestInstance(`{"total":7.25}`)
+
+	assert.Equal(t, []api.ChartGroup{{Label: "IT", Value: 2, RowCount: 1}},
+		getReportChart(t, f.manager, "/reports/costs/chart?status=Active").Groups)
+	assert.Equal(t, []api.ChartGroup{{Label: "Fleet", Value: 7.25, RowCount: 1}},
+		getReportChart(t, f.manager, "/reports/costs/chart?status=Completed").Groups)
+}
+
+func TestChartFromTotalsEqualsTheChartFromEntries(t *testing.T) {
+	f := newReportFixture(t)
+	f.startInstances(`{"centre":"Fleet","total":0.1}`, `{"centre":"Fleet","total":0.2}`, `{"centre":"IT","total":5}`, `{}`)
+	getReportChart(t, f.manager, "/reports/costs/chart")
+	f.approveOldestInstance(`{"total":9.99}`)
+
+	chartFromTotals := getReportChart(t, f.manager, "/reports/costs/chart")
+
+	assert.Equal(t, getReportChart(t, f.manager, "/reports/costs/chart?startedFrom=2000-01-01"), chartFromTotals)
+}
+
 func TestChartCombinesTheSmallestGroups(t *testing.T) {
 	f := newReportFixture(t)
 	for total := 1; total <= 14; total++ {

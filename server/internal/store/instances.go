@@ -81,7 +81,7 @@ func (q *Queries) IncrementSignatureCounter(prefix string, year int) (int, error
 	var number int
 	err := q.db.Raw(`INSERT INTO signature_counters (prefix, year, last_number) VALUES (?, ?, 1)
 		ON CONFLICT (prefix, year) DO UPDATE SET last_number = signature_counters.last_number + 1
-		RETURNING last_number`, prefix, year).Scan(&number).Error
+		RETURNING last_number`, prefix, year).Row().Scan(&number)
 	return number, err
 }
 

@@ -51,7 +51,7 @@ func (q *Queries) GetSessionUser(sessionID string, now time.Time) (SessionUser, 
 		FROM sessions
 		JOIN users ON users.id = sessions.user_id
 		LEFT JOIN user_groups ON user_groups.user_id = users.id
-		WHERE sessions.id = ? AND sessions.expires_at > ? AND NOT users.disabled`, sessionID, now).Rows()
+		WHERE sessions.id = `+textParameter+` AND sessions.expires_at > ? AND NOT users.disabled`, sessionID, now).Rows()
 	if err != nil {
 		return SessionUser{}, err
 	}

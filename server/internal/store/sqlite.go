@@ -26,12 +26,15 @@ const (
 	// The busy timeout outlasts a large import in another process, and ends before the app's 20 s request timeout.
 	sqliteSettings = "_journal_mode=WAL&_synchronous=FULL&_foreign_keys=on&_busy_timeout=15000" +
 		"&_stmt_cache_size=128&_mutex=no"
-	sqliteWriteSettings = sqliteSettings + "&_txlock=immediate&_cache_size=-16384"
-	sqliteReadSettings  = sqliteSettings + "&_query_only=on&_cache_size=-8192"
+	sqliteWriteSettings = sqliteSettings + "&_txlock=immediate&_cache_size=-12288"
+	sqliteReadSettings  = sqliteSettings + "&_query_only=on&_cache_size=-6144"
 
 	// The driver has no DSN parameter for these. A savepoint's journal otherwise spills to a temporary
 	// file, and a longer WAL lets one checkpoint write a page that many commits changed.
 	sqlitePragmas = "PRAGMA temp_store = MEMORY; PRAGMA wal_autocheckpoint = 4000"
+
+	// spareReadConnectionCount keeps a connection for each core free during long reads, such as exports.
+	spareReadConnectionCount = 2
 
 	migrationLockRetryDelay = 20 * time.Millisecond
 )
@@ -52,7 +55,7 @@ func openSQLite(ctx context.Context, dataDir string) (*Store, error) {
 	if err := migrateSQLite(ctx, writePool, path+".lock"); err != nil {
 		return nil, errors.Join(err, writePool.Close())
 	}
-	readPool := newSQLitePool(path, sqliteReadSettings, max(4, 2*runtime.GOMAXPROCS(0)))
+	readPool := newSQLitePool(path, sqliteReadSettings, runtime.GOMAXPROCS(0)+spareReadConnectionCount)
 
 	counter := newQueryCounter()
 	writeDB, writeErr := openGORM(sqlite.New(sqlite.Config{Conn: writePool}), counter)

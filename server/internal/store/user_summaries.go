@@ -17,8 +17,9 @@ func (q *Queries) GetUserSummaries(ids []string) (map[string]UserSummary, error)
 	distinctIDs := slices.DeleteFunc(slices.Compact(slices.Sorted(slices.Values(ids))), func(id string) bool { return id == "" })
 	summaries := make(map[string]UserSummary, len(distinctIDs))
 	for chunk := range slices.Chunk(distinctIDs, maxBoundIDs) {
-		var users []UserSummary
-		if err := q.db.Table("users").Select("id, display_name, disabled").Where("id IN ?", chunk).Find(&users).Error; err != nil {
+		query := q.db.Raw("SELECT id, display_name, disabled FROM users WHERE id IN ?", chunk)
+		users, err := scanRows(query, nil, func(row *UserSummary) []any { return []any{&row.ID, &row.DisplayName, &row.Disabled} })
+		if err != nil {
 			return nil, err
 		}
 		for _, user := range users {
