@@ -72,7 +72,7 @@ func (q *Queries) ListInboxTasks(viewer Viewer, filter InboxFilter) ([]ViewedTas
 	// SQLite compiles a statement again each time its LIMIT is bound.
 	statement += " ORDER BY due_at, id LIMIT " + strconv.Itoa(filter.Limit)
 
-	return scanRows(q.db.Raw(statement, arguments), make([]ViewedTask, 0, filter.Limit), func(task *ViewedTask) []any {
+	return scanRows(q.rawNamed(statement, arguments), make([]ViewedTask, 0, filter.Limit), func(task *ViewedTask) []any {
 		task.IsAccessible = true
 		return []any{
 			&task.ID, &task.InstanceID, &task.VersionID, &task.StepID, &task.Assignee, &task.ClaimedByID,
@@ -98,7 +98,7 @@ func (q *Queries) CountInboxTasks(viewer Viewer, dayEnd time.Time) (counts Inbox
 	}
 	arguments := viewer.bind()
 	arguments["dayEnd"] = dayEnd
-	rows, err := scanRows(q.db.Raw(selectInboxCounts, arguments), nil, func(row *assigneeCounts) []any {
+	rows, err := scanRows(q.rawNamed(selectInboxCounts, arguments), nil, func(row *assigneeCounts) []any {
 		return []any{&row.assignee, &row.isCoveredGroup, &row.TotalCount, &row.OverdueCount, &row.DueTodayCount}
 	})
 	for _, row := range rows {

@@ -38,8 +38,10 @@ var instanceIsVisible = `(EXISTS (SELECT 1 FROM participants WHERE instance_id =
 
 // CanViewInstance reports whether viewer may see an instance in full.
 func (q *Queries) CanViewInstance(viewer Viewer, instanceID string) (bool, error) {
+	arguments := viewer.bind()
+	arguments["id"] = instanceID
 	var count int64
-	err := q.db.Model(&Instance{}).Where("id = ?", instanceID).Where(instanceIsVisible, viewer.bind()).Count(&count).Error
+	err := q.rawNamed("SELECT COUNT(*) FROM instances WHERE id = @id AND "+instanceIsVisible, arguments).Row().Scan(&count)
 	return count > 0, err
 }
 
@@ -112,6 +114,6 @@ func (q *Queries) ListAudienceIDs(instance *Instance, assignees []Assignee, now 
 			UNION ALL SELECT user_id FROM user_groups WHERE group_name = ?
 			UNION ALL SELECT user_id FROM holders
 			UNION ALL SELECT substitute_id FROM absences WHERE user_id IN (SELECT user_id FROM holders) AND starts_at <= ? AND ends_at > ?)`,
-		userIDs, groupNames, instance.ID, instance.OwnerGroup, now, now).Scan(&ids).Error
+		userIDs, groupNames, instance.ID, instance.OwnerGroup, now, now).Find(&ids).Error
 	return ids, err
 }

@@ -2,6 +2,7 @@ package store
 
 import (
 	"context"
+	"database/sql"
 	"strings"
 	"testing"
 	"time"
@@ -9,32 +10,44 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
-	"gorm.io/gorm/logger"
 )
 
-// statementRecorder keeps the last statement with its arguments inlined.
+// statementRecorder is a connection pool that keeps its last query.
 type statementRecorder struct {
-	logger.Interface
+	gorm.ConnPool
 	statement string
+	arguments []any
 }
 
-func (r *statementRecorder) Trace(_ context.Context, _ time.Time, getStatement func() (string, int64), _ error) {
-	r.statement, _ = getStatement()
+func (r *statementRecorder) QueryContext(ctx context.Context, statement string, arguments ...any) (*sql.Rows, error) {
+	r.statement, r.arguments = statement, arguments
+	return r.ConnPool.QueryContext(ctx, statement, arguments...)
+}
+
+func (r *statementRecorder) QueryRowContext(ctx context.Context, statement string, arguments ...any) *sql.Row {
+	r.statement, r.arguments = statement, arguments
+	return r.ConnPool.QueryRowContext(ctx, statement, arguments...)
 }
 
 // explainQuery returns SQLite's plan for the last statement of runQuery.
 func explainQuery(t *testing.T, database *Store, runQuery func(*Queries) (any, error)) string {
 	t.Helper()
-	recorder := &statementRecorder{Interface: logger.Discard}
-	if _, err := runQuery(&Queries{db: database.readDB.Session(&gorm.Session{Logger: recorder})}); err != nil {
+	recorder := &statementRecorder{ConnPool: database.readDB.ConnPool}
+	q := database.Read(t.Context())
+	q.db.Statement.ConnPool = recorder
+	if _, err := runQuery(q); err != nil {
 		require.ErrorIs(t, err, ErrNotFound)
 	}
-	var steps []struct{ Detail string }
-	require.NoError(t, database.readDB.Raw("EXPLAIN QUERY PLAN "+recorder.statement).Scan(&steps).Error)
+	rows, err := recorder.ConnPool.QueryContext(t.Context(), "EXPLAIN QUERY PLAN "+recorder.statement, recorder.arguments...)
+	require.NoError(t, err)
+	defer rows.Close()
 	var plan strings.Builder
-	for _, step := range steps {
+	for rows.Next() {
+		var step struct{ Detail string }
+		require.NoError(t, database.readDB.ScanRows(rows, &step))
 		plan.WriteString(step.Detail + "\n")
 	}
+	require.NoError(t, rows.Err())
 	return plan.String()
 }
 

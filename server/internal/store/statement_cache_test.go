@@ -39,13 +39,15 @@ func TestFrequentQueriesAreCompiledOnce(t *testing.T) {
 	assignees := []Assignee{NewUserAssignee("ada"), NewGroupAssignee("staff")}
 
 	for name, runQuery := range map[string]func(){
-		"session":          func() { _, _ = q.GetSessionUser("a", viewer.Now) },
-		"inbox counts":     func() { _, _, _ = q.CountInboxTasks(viewer, viewer.Now) },
-		"inbox page":       func() { _, _ = q.ListInboxTasks(viewer, InboxFilter{Assignees: assignees, Limit: 50}) },
+		"session":      func() { _, _ = q.GetSessionUser("a", viewer.Now) },
+		"inbox counts": func() { _, _, _ = q.CountInboxTasks(viewer, viewer.Now) },
+		"inbox page": func() {
+			_, _ = q.ListInboxTasks(viewer, InboxFilter{Assignees: InboxAssignees{Names: assignees}, Limit: 50})
+		},
 		"step tasks":       func() { _, _ = q.ListCurrentStepTasks(viewer, "a") },
 		"user candidate":   func() { _, _ = q.ListCandidates(assignees[0], viewer.Now) },
 		"group candidates": func() { _, _ = q.ListCandidates(assignees[1], viewer.Now) },
-		"audience":         func() { _, _ = q.ListAudienceIDs("a", assignees, viewer.Now) },
+		"audience":         func() { _, _ = q.ListAudienceIDs(&Instance{ID: "a"}, assignees, viewer.Now) },
 	} {
 		*selectCount = 0
 		runQuery()

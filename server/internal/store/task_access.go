@@ -44,11 +44,13 @@ const heldAssignees = `(SELECT 'user:' || @user AS name, FALSE AS is_covered_gro
 
 // absentUserID is the SQL expression for the user on whose behalf a Viewer
 // holds the row of tasks, or an empty string: its assignee, its claimant, or,
-// while it is unclaimed, a member of a covered group.
-const absentUserID = `COALESCE((SELECT MIN(users.id) FROM absences JOIN users ON users.id = absences.user_id
+// while it is unclaimed, a member of a covered group. The CASE runs once for
+// all rows, and spares a Viewer who substitutes for nobody the subquery.
+const absentUserID = `CASE WHEN NOT EXISTS (SELECT 1 FROM absences WHERE ` + absenceIsCovered + `) THEN ''
+	ELSE COALESCE((SELECT MIN(users.id) FROM absences JOIN users ON users.id = absences.user_id
 	WHERE ` + absenceIsCovered + ` AND NOT disabled AND users.id <> excluded_user_id AND (
 		assignee = 'user:' || users.id OR claimed_by_id = users.id OR (claimed_by_id = '' AND NOT is_parallel AND EXISTS (
-			SELECT 1 FROM ` + coveredGroups + ` WHERE covered.user_id = users.id AND assignee = 'group:' || covered.group_name)))), '')`
+			SELECT 1 FROM ` + coveredGroups + ` WHERE covered.user_id = users.id AND assignee = 'group:' || covered.group_name)))), '') END`
 
 // taskIsHeld is the SQL condition that the row of heldAssignees gives a Viewer the row of tasks.
 const taskIsHeld = "tasks.assignee = held.name AND (NOT held.is_covered_group OR " + absentUserID + " <> '')"
@@ -74,7 +76,7 @@ func (q *Queries) GetTask(viewer Viewer, id string) (ViewedTask, error) {
 	arguments := viewer.bind()
 	arguments["id"] = id
 	var task ViewedTask
-	err := requireAffectedRow(q.db.Raw(selectViewedTasks+"WHERE id = @id", arguments).Scan(&task))
+	err := requireAffectedRow(q.rawNamed(selectViewedTasks+"WHERE id = @id", arguments).Find(&task))
 	return task, err
 }
 
@@ -84,10 +86,10 @@ func (q *Queries) ListCurrentStepTasks(viewer Viewer, instanceIDs ...string) ([]
 	arguments := viewer.bind()
 	arguments["instances"] = instanceIDs
 	var tasks []*ViewedTask
-	err := q.db.Raw(selectViewedTasks+`WHERE instance_id IN @instances AND (closed_at IS NULL OR (is_parallel AND EXISTS (
+	err := q.rawNamed(selectViewedTasks+`WHERE instance_id IN @instances AND (closed_at IS NULL OR (is_parallel AND EXISTS (
 			SELECT 1 FROM tasks AS sibling
 			WHERE sibling.instance_id = tasks.instance_id AND sibling.visit_number = tasks.visit_number AND sibling.closed_at IS NULL)))`,
-		arguments).Scan(&tasks).Error
+		arguments).Find(&tasks).Error
 	slices.SortFunc(tasks, func(a, b *ViewedTask) int { return strings.Compare(a.ID, b.ID) })
 	return tasks, err
 }
@@ -102,7 +104,7 @@ type Candidate struct {
 
 // ListCandidates returns the enabled users whom assignee names, by name.
 func (q *Queries) ListCandidates(assignee Assignee, now time.Time) ([]Candidate, error) {
-	condition, name := "users.id = ?", assignee.GetUserID()
+	condition, name := "users.id = "+textParameter, assignee.GetUserID()
 	if name == "" {
 		condition = "users.id IN (SELECT user_id FROM user_groups WHERE group_name = ?) ORDER BY users.display_name, users.id"
 		name = assignee.GetGroupName()

@@ -40,7 +40,9 @@ CREATE TABLE instances (
     field_values  TEXT NOT NULL
 );
 CREATE INDEX instances_by_definition ON instances (definition_id, started_at, id);
-CREATE INDEX instances_by_owner_group ON instances (owner_group, started_at, id);
+-- search_text lets an owner's search skip rows without reading them. PostgreSQL limits the size of
+-- an index entry, so its index lacks the column.
+CREATE INDEX instances_by_owner_group ON instances (owner_group, started_at, id, search_text);
 
 -- Scanned values are hashed, because a value can exceed PostgreSQL's index entry size.
 CREATE TABLE instance_codes (
