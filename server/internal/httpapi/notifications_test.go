@@ -93,6 +93,18 @@ func TestMarkReadLeavesTheNotificationsOfOthers(t *testing.T) {
 	assert.Equal(t, 1, getFeed(t, mira, "").UnreadCount)
 }
 
+func TestNotificationOfClosedTaskCountsAsRead(t *testing.T) {
+	o := newOrganization(t)
+	answeredTask := o.startPurchase()
+	o.startPurchase()
+
+	o.answerTask(o.mira, answeredTask, "approve")
+
+	feed := getFeed(t, o.mira, "")
+	assert.Equal(t, 1, feed.UnreadCount)
+	assert.Equal(t, []bool{false, true}, []bool{feed.Items[0].IsRead, feed.Items[1].IsRead})
+}
+
 func TestNotificationsExpireAfter90Days(t *testing.T) {
 	server := apitest.NewServer(t)
 	mira := server.AddUser(apitest.User{Name: "Mira"})

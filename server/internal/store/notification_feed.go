@@ -14,6 +14,10 @@ type PushRegistration struct {
 	RegisteredAt time.Time
 }
 
+// isReadCondition also counts the notification of a closed task as read, since it calls for no action.
+const isReadCondition = `(is_read OR EXISTS (
+	SELECT 1 FROM tasks WHERE tasks.id = notifications.task_id AND tasks.closed_at IS NOT NULL))`
+
 // GetNotification returns a notification, or ErrNotFound.
 func (q *Queries) GetNotification(id string) (Notification, error) {
 	var notification Notification
@@ -24,7 +28,9 @@ func (q *Queries) GetNotification(id string) (Notification, error) {
 // ListNotifications returns at most limit notifications of a user, newest first. If beforeID is not
 // empty, the list starts after that notification.
 func (q *Queries) ListNotifications(userID, beforeID string, limit int) ([]Notification, error) {
-	query := q.db.Where("user_id = ?", userID)
+	query := q.db.
+		Select("id, user_id, kind, title, body, instance_id, task_id, created_at, "+isReadCondition+" AS is_read").
+		Where("user_id = ?", userID)
 	if beforeID != "" {
 		query = query.Where("id < ?", beforeID)
 	}
@@ -36,7 +42,7 @@ func (q *Queries) ListNotifications(userID, beforeID string, limit int) ([]Notif
 // CountUnreadNotifications returns the number of notifications that a user has not read.
 func (q *Queries) CountUnreadNotifications(userID string) (int, error) {
 	var unreadCount int64
-	err := q.db.Model(&Notification{}).Where("user_id = ? AND NOT is_read", userID).Count(&unreadCount).Error
+	err := q.db.Model(&Notification{}).Where("user_id = ? AND NOT "+isReadCondition, userID).Count(&unreadCount).Error
 	return int(unreadCount), err
 }
 
