@@ -1,77 +1,105 @@
 package report
 
 import (
-	"encoding/json"
+	"archive/zip"
+	"bytes"
 	"errors"
+	"fmt"
 	"io"
-	"strconv"
+	"io/fs"
 	"strings"
-	"time"
 
 	"github.com/xuri/excelize/v2"
-
-	"countersign/internal/problem"
 )
 
 const (
-	sheetName   = "Sheet1"
-	columnWidth = 22
+	sheetName     = "Sheet1"
+	sheetPartName = "xl/worksheets/sheet1.xml"
+	columnWidth   = 22
 )
 
-var errTooManyRows = problem.Newf(problem.CodeTooLarge,
-	"An Excel sheet holds at most %d rows. Narrow the dates, or export as CSV.", excelize.TotalRows)
-
-// writeXLSX writes text as string cells, which a spreadsheet never evaluates.
-func writeXLSX(output io.Writer, columns []Column, streamRows rowSource) (err error) {
-	workbook := excelize.NewFile()
-	defer func() { err = errors.Join(err, workbook.Close()) }()
-	styleIDs, err := createColumnStyles(workbook, columns)
+// writeXLSX lets excelize build a workbook with the styles and the header, and streams the rows into
+// a copy of it. excelize's own stream writer buffers 16 MB of rows and then the whole compressed file.
+func writeXLSX(output io.Writer, columns []Column, streamRows rowSource) error {
+	template, styleIDs, err := buildTemplate(columns)
 	if err != nil {
 		return err
 	}
-	sheet, err := startSheet(workbook, columns)
-	if err != nil {
-		return err
-	}
-	rowNumber := 1
-	err = streamRows(func(cells []any) error {
-		if rowNumber++; rowNumber > excelize.TotalRows {
-			return errTooManyRows
+	archive := zip.NewWriter(output)
+	for _, part := range template.File {
+		if part.Name == sheetPartName {
+			err = copySheet(archive, template, func(sheet io.Writer) error { return writeSheetRows(sheet, columns, styleIDs, streamRows) })
+		} else {
+			err = archive.Copy(part)
 		}
-		for index, cell := range cells {
-			if cell != nil {
-				cells[index] = excelize.Cell{StyleID: styleIDs[index], Value: convertXLSXCell(columns[index], cell)}
-			}
+		if err != nil {
+			return err
 		}
-		return sheet.SetRow("A"+strconv.Itoa(rowNumber), cells)
-	})
-	if err != nil {
-		return err
 	}
-	if err := sheet.Flush(); err != nil {
-		return err
-	}
-	return workbook.Write(output)
+	return archive.Close()
 }
 
-// startSheet writes the bold header row, which stays in view while the sheet scrolls.
-func startSheet(workbook *excelize.File, columns []Column) (*excelize.StreamWriter, error) {
+// copySheet copies the sheet of template to archive, and calls writeRows after its header row.
+func copySheet(archive *zip.Writer, template *zip.Reader, writeRows func(io.Writer) error) error {
+	content, err := fs.ReadFile(template, sheetPartName)
+	if err != nil {
+		return err
+	}
+	rowsEnd := bytes.Index(content, []byte("</sheetData>"))
+	if rowsEnd < 0 {
+		return fmt.Errorf("%s has no sheetData end tag", sheetPartName)
+	}
+	sheet, err := archive.Create(sheetPartName)
+	if err != nil {
+		return err
+	}
+	if _, err := sheet.Write(content[:rowsEnd]); err != nil {
+		return err
+	}
+	if err := writeRows(sheet); err != nil {
+		return err
+	}
+	_, err = sheet.Write(content[rowsEnd:])
+	return err
+}
+
+// buildTemplate returns a workbook without data rows, and the id of each column's style in it.
+func buildTemplate(columns []Column) (template *zip.Reader, styleIDs []int, err error) {
+	workbook := excelize.NewFile()
+	defer func() { err = errors.Join(err, workbook.Close()) }()
+	if styleIDs, err = createColumnStyles(workbook, columns); err != nil {
+		return nil, nil, err
+	}
+	if err := writeHeader(workbook, columns); err != nil {
+		return nil, nil, err
+	}
+	file, err := workbook.WriteToBuffer()
+	if err != nil {
+		return nil, nil, err
+	}
+	template, err = zip.NewReader(bytes.NewReader(file.Bytes()), int64(file.Len()))
+	return template, styleIDs, err
+}
+
+// writeHeader writes the bold header row, which stays in view while the sheet scrolls.
+func writeHeader(workbook *excelize.File, columns []Column) error {
 	headerStyleID, err := workbook.NewStyle(&excelize.Style{Font: &excelize.Font{Bold: true}})
 	if err != nil {
-		return nil, err
+		return err
 	}
 	sheet, err := workbook.NewStreamWriter(sheetName)
 	if err != nil {
-		return nil, err
+		return err
 	}
 	labels := make([]any, len(columns))
 	for index, column := range columns {
 		labels[index] = excelize.Cell{StyleID: headerStyleID, Value: column.Label}
 	}
-	return sheet, errors.Join(
+	return errors.Join(
 		sheet.SetColWidth(1, max(len(columns), 1), columnWidth),
 		sheet.SetPanes(&excelize.Panes{Freeze: true, YSplit: 1, TopLeftCell: "A2", ActivePane: "bottomLeft"}),
 		sheet.SetRow("A1", labels),
+		sheet.Flush(),
 	)
 }
 
@@ -106,16 +134,4 @@ func getNumberFormat(column Column) string {
 		format += ` "` + column.Currency + `"`
 	}
 	return format
-}
-
-func convertXLSXCell(column Column, cell any) any {
-	if number, ok := cell.(json.Number); ok {
-		return parseStoredNumber(number).InexactFloat64()
-	}
-	if text, ok := cell.(string); ok && column.Type == TypeDate {
-		if date, err := time.Parse(time.DateOnly, text); err == nil {
-			return date
-		}
-	}
-	return cell
 }
