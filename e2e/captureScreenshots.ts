@@ -12,6 +12,7 @@ const VARIANTS = [
   { name: '320-dark', width: 320, height: 640, colorScheme: 'dark', fontScale: 1 },
   { name: '320-light', width: 320, height: 640, colorScheme: 'light', fontScale: 1 },
   { name: '320-large-text', width: 320, height: 640, colorScheme: 'light', fontScale: 2 },
+  { name: '390-large-text', width: 390, height: 844, colorScheme: 'dark', fontScale: 2 },
   { name: '820-light', width: 820, height: 1180, colorScheme: 'light', fontScale: 1 },
   { name: '1180-light', width: 1180, height: 820, colorScheme: 'light', fontScale: 1 },
   { name: '1180-dark', width: 1180, height: 820, colorScheme: 'dark', fontScale: 1 },

@@ -21,7 +21,7 @@ interface NoticeBannerProps {
   action?: { label: string; onPress: () => void; accessibilityLabel?: string };
 }
 
-/** An inline message. A `danger` banner is announced to screen readers. */
+/** An inline message. A `danger` banner, or a `warning` that offers a remedy, is announced to screen readers. */
 export function NoticeBanner({
   message,
   tone = 'primary',
@@ -29,7 +29,7 @@ export function NoticeBanner({
   action,
 }: NoticeBannerProps) {
   const { foreground, backgroundClass } = TONE_COLORS[tone];
-  const isError = tone === 'danger';
+  const isError = tone === 'danger' || (tone === 'warning' && action !== undefined);
   useAnnouncement(isError ? message : undefined);
   return (
     <View className={`flex-row items-center gap-3 rounded-control px-3.5 ${backgroundClass}`}>

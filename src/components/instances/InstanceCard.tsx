@@ -31,16 +31,16 @@ export const InstanceCard = memo(function InstanceCard({ instance, isOpen, onPre
       onPress={() => onPress(instance.id)}
       className="gap-2.5"
     >
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <AppText variant="cardTitle" numberOfLines={3}>
+      <View>
+        <View className="flex-row items-start gap-3">
+          <AppText variant="cardTitle" numberOfLines={3} className="flex-1">
             {instance.title}
           </AppText>
-          <AppText variant="secondary" color="textMuted">
-            {instance.signature}
-          </AppText>
+          <StatusBadge status={instance.status} />
         </View>
-        <StatusBadge status={instance.status} />
+        <AppText variant="secondary" color="textMuted">
+          {instance.signature}
+        </AppText>
       </View>
       <View aria-hidden>
         <InstanceProgress instance={instance} />

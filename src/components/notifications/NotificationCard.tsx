@@ -41,13 +41,11 @@ export const NotificationCard = memo(function NotificationCard({
         <AppText variant="secondary" color="textMuted" numberOfLines={3}>
           {body}
         </AppText>
-      </View>
-      <View className="items-end gap-2.5 pt-0.5">
         <AppText variant="caption" color="textMuted">
           {time}
         </AppText>
-        {!isRead && <View className="h-2.5 w-2.5 rounded-pill bg-primary" />}
       </View>
+      {!isRead && <View className="mt-1.5 h-2.5 w-2.5 rounded-pill bg-primary" />}
     </PressableCard>
   );
 });

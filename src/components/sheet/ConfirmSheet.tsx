@@ -1,5 +1,5 @@
 import { AppButton } from '../AppButton';
-import { AppText } from '../AppText';
+import { AppText, MAX_CONTROL_TEXT_SCALE } from '../AppText';
 import { ModalSheet, type ModalSheetProps } from './ModalSheet';
 
 interface ConfirmSheetProps extends Omit<ModalSheetProps, 'footer' | 'tone' | 'isScrollable'> {
@@ -38,7 +38,7 @@ export function ConfirmSheet({
         </>
       }
     >
-      <AppText color="textMuted" className="text-center">
+      <AppText color="textMuted" maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE} className="text-center">
         {message}
       </AppText>
       {children}

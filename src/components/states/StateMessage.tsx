@@ -69,6 +69,7 @@ interface PermissionStateProps extends StateMessageProps {
 }
 
 export function PermissionState({ onOpenSettings, children, ...content }: PermissionStateProps) {
+  useAnnouncement(`${content.title}. ${content.message}`);
   return (
     <StateMessage tone="warning" {...content}>
       <AppButton label="Open settings" icon="settings-outline" onPress={onOpenSettings} />

@@ -19,14 +19,14 @@
     </style>
   </head>
   <body class="page" style="margin: 0; background: #f9fafb">
-    <div style="max-width: 520px; margin: 0 auto; padding: 32px 20px; font-family: 'Plus Jakarta Sans', -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif; font-size: 15px; line-height: 22px; word-break: break-word">
+    <div style="max-width: 520px; margin: 0 auto; padding: 32px 16px; font-family: 'Plus Jakarta Sans', -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif; font-size: 15px; line-height: 22px; word-break: break-word">
       <table role="presentation" cellpadding="0" cellspacing="0" style="margin-bottom: 20px">
         <tr>
           <td width="36"><div class="primary" aria-hidden="true" style="width: 36px; border-radius: 10px; background: #265cc7; color: #ffffff; font-size: 18px; font-weight: 700; line-height: 36px; text-align: center">&#10003;</div></td>
           <td class="text" style="padding-left: 12px; color: #111827; font-size: 16px; font-weight: 700">{{.OrganizationName}}</td>
         </tr>
       </table>
-      <div class="card" style="padding: 24px; border: 1px solid #e5e7eb; border-radius: 16px; background: #ffffff">
+      <div class="card" style="padding: 24px 20px; border: 1px solid #e5e7eb; border-radius: 16px; background: #ffffff">
         <span class="label" style="display: inline-block; padding: 2px 12px; border-radius: 999px; background: #ebf2ff; color: #265cc7; font-size: 12px; font-weight: 700">{{.Label}}</span>
         <h1 class="text" style="margin: 12px 0 8px; color: #111827; font-size: 22px; line-height: 28px">{{.Heading}}</h1>
         <p class="muted" style="margin: 0 0 20px; color: #5b6472">{{.Paragraph}}</p>

@@ -1,7 +1,6 @@
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import { useServices } from '../../../../context/ServicesContext';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsNarrowWidth } from '../../../hooks/useIsNarrowWidth';
 import { useLocationCapture, type LocationFailure } from '../../../hooks/useLocationCapture';
 import { formatTimestamp } from '../../../lib/dates';
@@ -39,7 +38,6 @@ export function LocationFieldInput(props: FieldInputProps) {
   const failureMessage = failure && FAILURE_MESSAGES[failure];
   // In a narrow window the coordinates would wrap between the icon and both actions.
   const hasRoomForIcon = !useIsNarrowWidth() || !canClear;
-  useAnnouncement(failureMessage);
   usePendingCapture(isLocating);
 
   return (
