@@ -53,7 +53,7 @@ export function ToastHost({ children }: PropsWithChildren) {
         ref={containerRef}
         renderToast={(toast) => <>{toast.message}</>}
         placement="top"
-        offsetTop={insets.top}
+        offset={insets.top}
         duration={TOAST_DURATION_MS}
         animationDuration={isMotionReduced ? 1 : 200}
       />
