@@ -23,7 +23,7 @@ func (a assignment) isEmpty() bool {
 
 // getName returns the name of the group or user of an assignment that is not empty.
 func (a assignment) getName() string {
-	if groupName := a.assignee.GetGroupName(); groupName != "" {
+	if groupName := a.assignee.GetGroupDisplayName(); groupName != "" {
 		return groupName
 	}
 	return a.candidates[0].DisplayName

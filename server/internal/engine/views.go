@@ -111,7 +111,7 @@ func (d directory) listPeople(userIDs []string) []Person {
 
 // getAssigneeName returns the name of a user or group.
 func (d directory) getAssigneeName(assignee store.Assignee) string {
-	if groupName := assignee.GetGroupName(); groupName != "" {
+	if groupName := assignee.GetGroupDisplayName(); groupName != "" {
 		return groupName
 	}
 	return d[assignee.GetUserID()].DisplayName
@@ -148,7 +148,7 @@ func listApprovals(version *Version, stepTasks []*store.ViewedTask, users direct
 		if !task.IsParallel {
 			continue
 		}
-		approval := Approval{Person: Person{ID: string(task.Assignee), DisplayName: task.Assignee.GetGroupName()}}
+		approval := Approval{Person: Person{ID: string(task.Assignee), DisplayName: task.Assignee.GetGroupDisplayName()}}
 		if userID := cmp.Or(task.Assignee.GetUserID(), task.ClosedByID); userID != "" {
 			approval.Person = users.getPerson(userID)
 		}

@@ -40,7 +40,7 @@ func TestStepWithoutAnEligibleAssigneeGoesToTheOwnerGroup(t *testing.T) {
 		"empty person field": o.submit(o.tomas, newContractSubmission("review")),
 		"initiator in field": o.submit(o.tomas, newContractSubmission("review", object{"reviewer": o.tomas.UserID})),
 	} {
-		assert.Equal(t, "purchasing", o.getHolderName(result.InstanceID), name)
+		assert.Equal(t, "Purchasing", o.getHolderName(result.InstanceID), name)
 	}
 }
 
@@ -105,10 +105,10 @@ func TestGroupTaskMovesOnlyWhenItsGroupIsEmpty(t *testing.T) {
 	task := o.startFinanceCheck()
 
 	o.setGroups(o.zoe)
-	require.Equal(t, "finance", o.getHolderName(task.InstanceID))
+	require.Equal(t, "Finance", o.getHolderName(task.InstanceID))
 	o.setGroups(o.priya)
 
-	assert.Equal(t, "purchasing", o.getHolderName(task.InstanceID))
+	assert.Equal(t, "Purchasing", o.getHolderName(task.InstanceID))
 }
 
 func TestLeavingAGroupMovesOnlyThatMembersParallelTask(t *testing.T) {

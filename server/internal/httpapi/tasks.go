@@ -109,7 +109,7 @@ func renderTask(task engine.Task) api.Task {
 		IsOverdue:     task.IsOverdue,
 		ReceivedAt:    task.ReceivedAt,
 		InitiatorName: task.InitiatorName,
-		GroupName:     omitZero(task.Assignee.GetGroupName()),
+		GroupName:     omitZero(task.Assignee.GetGroupDisplayName()),
 		ClaimedBy:     renderOptionalPerson(task.ClaimedBy),
 		OnBehalfOf:    renderOptionalPerson(task.OnBehalfOf),
 	}

@@ -33,6 +33,22 @@ func (a Assignee) GetGroupName() string {
 	return a.cutPrefix("group:")
 }
 
+// maxAbbreviationLength is the longest group name that is displayed in capitals, such as "HR".
+const maxAbbreviationLength = 2
+
+// GetGroupDisplayName returns the group's name for display, or "" for a user. A lower-case name is capitalized.
+func (a Assignee) GetGroupDisplayName() string {
+	name := a.GetGroupName()
+	if name != strings.ToLower(name) {
+		return name
+	}
+	letters := []rune(name)
+	if len(letters) <= maxAbbreviationLength {
+		return strings.ToUpper(name)
+	}
+	return strings.ToUpper(string(letters[0])) + string(letters[1:])
+}
+
 func (a Assignee) cutPrefix(prefix string) string {
 	if rest, hasPrefix := strings.CutPrefix(string(a), prefix); hasPrefix {
 		return rest
