@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Modal } from 'react-native';
+import { Modal, ScrollView } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { UiProviders } from '../UiProviders';
 import { ActionMenuSheet } from './ActionMenuSheet';
@@ -122,4 +123,18 @@ describe('ActionMenuSheet', () => {
 
     expect(onPress).toHaveBeenCalledTimes(1);
   });
+});
+
+it.each([
+  ['scrolls to its input when the keyboard shrinks it', true, 1],
+  ['stays at its top while the keyboard is closed', false, 0],
+])('%s', async (_title, isKeyboardVisible, expectedScrollCount) => {
+  await renderFirstSheet();
+  const scrollView = screen.UNSAFE_getByType(ScrollView);
+  const scrollToEnd = jest.mocked(scrollView.instance.scrollToEnd).mockClear();
+  jest.mocked(KeyboardController.isVisible).mockReturnValueOnce(isKeyboardVisible);
+
+  fireEvent(scrollView, 'layout');
+
+  expect(scrollToEnd).toHaveBeenCalledTimes(expectedScrollCount);
 });

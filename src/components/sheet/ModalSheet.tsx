@@ -1,6 +1,6 @@
-import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { Pressable, ScrollView, View, useWindowDimensions } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -100,6 +100,13 @@ function SheetPanel({
   children,
 }: Omit<ModalSheetProps, 'isVisible'>) {
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  // A sheet's input and its error come last, and iOS does not scroll to them when the keyboard shrinks the sheet.
+  function scrollToInput() {
+    if (KeyboardController.isVisible()) scrollViewRef.current?.scrollToEnd({ animated: false });
+  }
+
   const content = (
     <View className={`gap-card-gap px-screen-gutter ${isScrollable ? '' : 'flex-1'}`}>
       {icon && <IconTile icon={icon} tone={tone} size="sheet" />}
@@ -112,6 +119,7 @@ function SheetPanel({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
       pointerEvents="box-none"
       style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + 24 }}
     >
@@ -121,7 +129,13 @@ function SheetPanel({
         style={{ paddingBottom: insets.bottom + tokens.spacing.cardPadding }}
       >
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+          <ScrollView
+            ref={scrollViewRef}
+            onLayout={scrollToInput}
+            onContentSizeChange={scrollToInput}
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+          >
             {content}
           </ScrollView>
         ) : (
