@@ -35,7 +35,7 @@ it.each([
   ['a captive portal', 200, '<html>Accept the Wi-Fi terms</html>', 'Not a portal server'],
   ['another JSON service', 200, { version: 7 }, 'Not a portal server'],
   ['a site without the endpoint', 404, 'Not found', 'Not a portal server'],
-  ['a gateway whose server is down', 502, 'Bad gateway', 'Can’t reach this server'],
+  ['a gateway whose server is down', 502, 'Bad gateway', 'This server has a problem'],
   ['a host that does not answer', 0, undefined, 'Can’t reach this server'],
 ])('refuses %s', async (_, status, data, title) => {
   await expect(checkServerVersion(createClient(status, data).client)).rejects.toMatchObject({ title });

@@ -9,12 +9,19 @@ import { isServerVersionSupported, isVersionDocument, MINIMUM_SERVER_VERSION } f
 export async function checkServerVersion(client: ApiClient): Promise<ServerVersion> {
   const body: unknown = await getVersion(client).catch((error) => {
     const { kind, code } = toApiError(error);
-    const isUnreachable = kind === 'network' || (kind === 'server' && code !== 'unexpected_response');
-    if (!isUnreachable) return null;
-    throw new DisplayableError(
-      'Check the address and your network, then try again.',
-      'Can’t reach this server',
-    );
+    if (kind === 'network') {
+      throw new DisplayableError(
+        'Check the address and your network, then try again.',
+        'Can’t reach this server',
+      );
+    }
+    if (kind === 'server' && code !== 'unexpected_response') {
+      throw new DisplayableError(
+        'Try again in a moment. If it keeps happening, tell your administrator.',
+        'This server has a problem',
+      );
+    }
+    return null;
   });
   if (!isVersionDocument(body)) {
     throw new DisplayableError(
