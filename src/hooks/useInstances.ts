@@ -3,27 +3,34 @@ import { useMemo } from 'react';
 import { useAccount, useAccountSelector } from '../../context/AccountContext';
 import type { InstanceDetail, InstancePage } from '../api/api.types';
 import { getInstance, listInstances } from '../api/instances/instances.api';
-import { filterOfflineInstances, INSTANCE_FILTERS, type InstanceFilter } from '../lib/instanceFilters';
+import { filterOfflineInstances, type InstanceFilter } from '../lib/instanceFilters';
 import type { CacheEntry } from '../store/cache/cacheSlice';
 import { type CachedList, useCachedList } from './useCachedList';
 import { type CachedResource, useCachedResource } from './useCachedResource';
 
-const getListKey = (filter: InstanceFilter, query: string) => `instances/list/${filter}/${query}`;
+const getListKey = ({ scope, status }: InstanceFilter, query: string) =>
+  `instances/list/${scope}/${status}/${query}`;
 
 /** Lists My workflows. Offline, a filter or search without a cached answer runs over the cached full list. */
 export function useInstanceList(filter: InstanceFilter, query: string): CachedList<InstancePage> {
   const { userId } = useAccount();
+  const { scope, status } = filter;
   const list = useCachedList(getListKey(filter, query), (client, cursor) =>
-    listInstances(client, { ...INSTANCE_FILTERS[filter].query, query: query || undefined, cursor }),
+    listInstances(client, {
+      scope,
+      status: status === 'All' ? undefined : status,
+      query: query || undefined,
+      cursor,
+    }),
   );
-  const fullListKey = getListKey(filter === 'owned' ? 'owned' : 'all', '');
+  const fullListKey = getListKey({ scope: scope === 'owned' ? 'owned' : 'participated', status: 'All' }, '');
   const needsFullList = list.isOffline && !list.data;
   const fullList = useAccountSelector(({ cache }) =>
     needsFullList ? (cache.entries[fullListKey] as CacheEntry<InstancePage> | undefined) : undefined,
   );
   const items = useMemo(
-    () => fullList && filterOfflineInstances(fullList.data.items, { filter, query, userId }),
-    [fullList, filter, query, userId],
+    () => fullList && filterOfflineInstances(fullList.data.items, { scope, status, query, userId }),
+    [fullList, scope, status, query, userId],
   );
 
   if (!items) return list;

@@ -1,38 +1,35 @@
 import type { InstanceStatus, WorkflowInstance } from '../api/api.types';
 import { matchesSearch } from './foldSearchText';
 
-interface InstanceQuery {
-  status?: InstanceStatus;
-  scope?: 'started' | 'owned';
+export interface InstanceFilter {
+  scope: 'participated' | 'started' | 'owned';
+  status: InstanceStatus | 'All';
 }
 
-export const INSTANCE_FILTERS = {
-  all: { label: 'All', query: {} },
-  active: { label: 'Active', query: { status: 'Active' } },
-  started: { label: 'Started by me', query: { scope: 'started' } },
-  owned: { label: 'Managed by me', query: { scope: 'owned' } },
-  completed: { label: 'Completed', query: { status: 'Completed' } },
-  rejected: { label: 'Rejected', query: { status: 'Rejected' } },
-  cancelled: { label: 'Cancelled', query: { status: 'Cancelled' } },
-} as const satisfies Record<string, { label: string; query: InstanceQuery }>;
+export const DEFAULT_INSTANCE_FILTER: InstanceFilter = { scope: 'participated', status: 'All' };
 
-export type InstanceFilter = keyof typeof INSTANCE_FILTERS;
+export const INSTANCE_STATUS_OPTIONS = (['All', 'Active', 'Completed', 'Rejected', 'Cancelled'] as const).map(
+  (status) => ({ value: status, label: status }),
+);
 
-export function listInstanceFilterOptions(isWorkflowOwner: boolean) {
-  return (Object.keys(INSTANCE_FILTERS) as InstanceFilter[])
-    .filter((filter) => filter !== 'owned' || isWorkflowOwner)
-    .map((filter) => ({ value: filter, label: INSTANCE_FILTERS[filter].label }));
+const SCOPE_OPTIONS = [
+  { value: 'participated', label: 'Involving me' },
+  { value: 'started', label: 'Started by me' },
+  { value: 'owned', label: 'Managed by me' },
+] as const;
+
+export function listInstanceScopeOptions(isWorkflowOwner: boolean) {
+  return SCOPE_OPTIONS.filter(({ value }) => value !== 'owned' || isWorkflowOwner);
 }
 
 /** Applies a filter and a search to cached instances, ignoring case and accents. */
 export function filterOfflineInstances(
   instances: readonly WorkflowInstance[],
-  { filter, query, userId }: { filter: InstanceFilter; query: string; userId: string },
+  { scope, status, query, userId }: InstanceFilter & { query: string; userId: string },
 ): WorkflowInstance[] {
-  const { status, scope }: InstanceQuery = INSTANCE_FILTERS[filter].query;
   return instances.filter(
     (instance) =>
-      (!status || instance.status === status) &&
+      (status === 'All' || instance.status === status) &&
       (scope !== 'started' || instance.initiator.id === userId) &&
       matchesSearch(query, [instance.title, instance.signature, instance.workflowName]),
   );

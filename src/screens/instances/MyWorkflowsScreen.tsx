@@ -18,11 +18,15 @@ import { useUserProfile } from '../../hooks/identity/useAccountSettings';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useDetailSelection } from '../../hooks/useDetailSelection';
 import { useInstanceList } from '../../hooks/useInstances';
-import { listInstanceFilterOptions, type InstanceFilter } from '../../lib/instanceFilters';
+import {
+  DEFAULT_INSTANCE_FILTER,
+  INSTANCE_STATUS_OPTIONS,
+  listInstanceScopeOptions,
+} from '../../lib/instanceFilters';
 import type { TabScreenProps } from '../../navigation/types';
 
 export function MyWorkflowsScreen({ navigation }: TabScreenProps<'MyWorkflows'>) {
-  const [filter, setFilter] = useState<InstanceFilter>('all');
+  const [filter, setFilter] = useState(DEFAULT_INSTANCE_FILTER);
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim());
   const list = useInstanceList(filter, query);
@@ -35,13 +39,14 @@ export function MyWorkflowsScreen({ navigation }: TabScreenProps<'MyWorkflows'>)
   const { isSplit, selectedId, openDetail, closeDetail } = useDetailSelection(pushDetail);
 
   function showAllInstances() {
-    setFilter('all');
+    setFilter(DEFAULT_INSTANCE_FILTER);
     setSearchText('');
   }
 
   function renderFallback() {
     if (!list.data) return <ResourceFallback resource={list} subject="your workflows" />;
-    if (query || filter !== 'all') return <NoResultsState query={query} onClear={showAllInstances} />;
+    const isFiltered = filter.scope !== 'participated' || filter.status !== 'All';
+    if (query || isFiltered) return <NoResultsState query={query} onClear={showAllInstances} />;
     return (
       <StateMessage
         icon="git-network-outline"
@@ -92,10 +97,16 @@ export function MyWorkflowsScreen({ navigation }: TabScreenProps<'MyWorkflows'>)
               onChangeText={setSearchText}
             />
             <ScrollingPills
-              label="Filter"
-              options={listInstanceFilterOptions(isWorkflowOwner)}
-              value={filter}
-              onChange={setFilter}
+              label="Your part"
+              options={listInstanceScopeOptions(isWorkflowOwner)}
+              value={filter.scope}
+              onChange={(scope) => setFilter({ ...filter, scope })}
+            />
+            <ScrollingPills
+              label="Status"
+              options={INSTANCE_STATUS_OPTIONS}
+              value={filter.status}
+              onChange={(status) => setFilter({ ...filter, status })}
             />
           </>
         }
