@@ -82,6 +82,15 @@ test('an offline sign-out ends the server’s session when the network returns',
   await waitFor(async () => expect(await countSessions()).toBe(1));
 });
 
+test('Sign-in says why it appears after the server has refused the session', async () => {
+  const { server, device } = await launchWithApprovals([]);
+  await server.setFaults({ unauthorized: true });
+
+  await stayInBackground(device, 1);
+
+  expect(await screen.findByText('Your session has ended. Sign in to continue.')).toBeOnTheScreen();
+});
+
 test('the session survives a restart', async () => {
   const { device } = await launchWithApprovals(['Dock scanners']);
   await closeApp(device);

@@ -94,17 +94,21 @@ export function createAccountRegistry(options: AccountRegistryOptions): AccountR
       userId,
       serverUrl,
       services,
-      onSessionExpired: () => void runExclusively(() => endSession(account)),
+      onSessionExpired: () => void runExclusively(() => endSession(account, { hasSessionExpired: true })),
       announce: (notification) => options.announce(connectionId, notification),
     });
     accounts.set(connectionId, account);
     return account;
   }
 
-  async function endSession(account: Account): Promise<void> {
+  async function endSession(account: Account, { hasSessionExpired = false } = {}): Promise<void> {
     if (accounts.get(account.connectionId) !== account) return;
     accounts.delete(account.connectionId);
-    updateConnection(account.connectionId, { isSignedIn: false, pushRegisteredAt: undefined });
+    updateConnection(account.connectionId, {
+      isSignedIn: false,
+      hasSessionExpired,
+      pushRegisteredAt: undefined,
+    });
     account.store.dispatch(workActions.sentItemsCleared());
     await account.close();
     await deleteSessionData(services, account);
@@ -190,6 +194,7 @@ export function createAccountRegistry(options: AccountRegistryOptions): AccountR
         const account = await adoptTokens(connectionId, profile.id, tokens);
         updateConnection(connectionId, {
           isSignedIn: true,
+          hasSessionExpired: false,
           userId: profile.id,
           userDisplayName: profile.displayName,
           userEmail: profile.email,

@@ -72,5 +72,7 @@ export function SignInScreen() {
   const dispatch = useAppDispatch();
   const connection = useAppSelector(selectActiveConnection);
   useHardwareBackButton(() => dispatch(connectionActivated(null)), useIsFocused());
-  return connection ? <SignInView connection={connection} /> : null;
+  if (!connection) return null;
+  const notice = connection.hasSessionExpired ? 'Your session has ended. Sign in to continue.' : undefined;
+  return <SignInView connection={connection} notice={notice} />;
 }

@@ -11,6 +11,8 @@ export interface Connection {
   /** Whether the biometric-bound item holds a key that the current session accepts. */
   hasBiometricKey?: boolean;
   isSignedIn: boolean;
+  /** Whether the server, rather than the user, ended the last session. */
+  hasSessionExpired?: boolean;
   /** The user who is signed in, or who was signed in last. */
   userId?: string;
   userDisplayName?: string;
