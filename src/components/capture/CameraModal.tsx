@@ -25,15 +25,13 @@ export function CameraModal({ isVisible, onClose, onUse }: CameraModalProps) {
     onClose();
   }
 
+  const retakePhoto = () => setPhotoUri(undefined);
+
   return (
-    <FullScreenModal isVisible={isVisible} label="Camera" onClose={closeCamera}>
+    // Android's back button leads from the review to the camera, and from the camera to the form.
+    <FullScreenModal isVisible={isVisible} label="Camera" onClose={photoUri ? retakePhoto : closeCamera}>
       {photoUri ? (
-        <PhotoReview
-          photoUri={photoUri}
-          onUse={onUse}
-          onRetake={() => setPhotoUri(undefined)}
-          onClose={closeCamera}
-        />
+        <PhotoReview photoUri={photoUri} onUse={onUse} onRetake={retakePhoto} onClose={closeCamera} />
       ) : (
         <PhotoCapture onCapture={setPhotoUri} onClose={closeCamera} />
       )}
