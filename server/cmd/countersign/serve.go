@@ -4,6 +4,7 @@ import (
 	"errors"
 	"net"
 	"os"
+	"runtime/debug"
 
 	"github.com/spf13/cobra"
 
@@ -11,6 +12,10 @@ import (
 	"countersign/internal/config"
 	"countersign/internal/httpapi"
 )
+
+// defaultGCPercent applies unless GOGC is set. The live heap is a few megabytes, so Go's default
+// of 100 would collect about every 50 requests.
+const defaultGCPercent = 200
 
 func newServeCommand() *cobra.Command {
 	return &cobra.Command{
@@ -24,6 +29,9 @@ On SIGINT or SIGTERM the server finishes running requests and exits.`,
 }
 
 func runServe(command *cobra.Command, _ []string) (err error) {
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(defaultGCPercent)
+	}
 	settings, err := config.Load(os.Environ())
 	if err != nil {
 		return err

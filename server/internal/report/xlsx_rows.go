@@ -9,6 +9,7 @@ import (
 	"regexp"
 	"strconv"
 	"time"
+	"unicode/utf16"
 
 	"github.com/xuri/excelize/v2"
 
@@ -84,13 +85,24 @@ func convertXLSXCell(column Column, cell any) any {
 		return convertXLSXTime(value, time.DateTime)
 	case string:
 		if column.Type != TypeDate {
-			return value
+			return truncateCellText(value)
 		}
 		if date, err := time.Parse(time.DateOnly, value); err == nil {
 			return convertXLSXTime(date, time.DateOnly)
 		}
 	}
 	return cell
+}
+
+// truncateCellText applies Excel's limit for a cell, which counts UTF-16 code units.
+func truncateCellText(text string) string {
+	unitCount := 0
+	for byteIndex, character := range text {
+		if unitCount += utf16.RuneLen(character); unitCount > excelize.TotalCellChars {
+			return text[:byteIndex]
+		}
+	}
+	return text
 }
 
 // convertXLSXTime returns the local time of value as an Excel date, or as text in layout if it is too early.

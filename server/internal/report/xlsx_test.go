@@ -3,6 +3,7 @@ package report
 import (
 	"bytes"
 	"encoding/json"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -31,6 +32,12 @@ func TestXLSXKeepsTextUnchanged(t *testing.T) {
 
 func TestXLSXReplacesACharacterThatXMLForbids(t *testing.T) {
 	assert.Equal(t, "a\uFFFDb", exportAndReadCell(t, Column{Type: TypeText}, "a\x01b"))
+}
+
+func TestXLSXTruncatesTextToExcelsCellLimit(t *testing.T) {
+	text := exportAndReadCell(t, Column{Type: TypeText}, strings.Repeat("😀", excelize.TotalCellChars))
+
+	assert.Equal(t, strings.Repeat("😀", excelize.TotalCellChars/2), text)
 }
 
 func TestXLSXWritesADateOfAnyYear(t *testing.T) {
