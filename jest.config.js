@@ -20,6 +20,7 @@ function createProject(platform, overrides) {
   return {
     preset: `jest-expo/${platform}`,
     setupFiles: ['<rootDir>/dev/testing/setupNativeModules.js'],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/setupCleanup.js'],
     modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dist/', '<rootDir>/dev/package.json'],
     moduleNameMapper: {
       // The React Native build of axios needs a real XMLHttpRequest; the Node build makes real requests.

@@ -19,6 +19,8 @@ test('the crash report of a failed submission holds no token, address or form va
     dsn: 'https://key@sentry.example/1',
     transport,
     enableNative: false,
+    // Outside Hermes, Sentry installs a Promise that yields to timers at every await.
+    patchGlobalPromise: false,
   });
   launchApp({ ...device, crashReports: { ...device.crashReports, ...sentry } });
   await openTask('Dock scanners');

@@ -1,15 +1,32 @@
 import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
+import axios, { type InternalAxiosRequestConfig } from 'axios';
 import NodeWebSocket from 'ws';
 
 import { App } from '../../App';
 import { createFakeServices, type FakeServices } from '../../dev/fakes/createFakeServices';
 import { DEV_PASSWORD } from '../../dev/testing/ApiUser';
 import { DevServer, type Seed } from '../../dev/testing/DevServer';
+import { testClient } from '../../dev/testing/testClient';
 
 configure({ asyncUtilTimeout: 30_000 });
 
 // React Native's WebSocket needs its native module; this one makes real connections.
 Object.assign(globalThis, { WebSocket: NodeWebSocket });
+
+const sendOverHttp = axios.getAdapter('http');
+let previousActScope: Promise<unknown> = Promise.resolve();
+
+/** The app keeps running while a test awaits a request of its own, so that wait is an act() scope. */
+async function sendWithinAct(config: InternalAxiosRequestConfig) {
+  const response = sendOverHttp(config);
+  const settlement = Promise.allSettled([response]);
+  // Scopes must not overlap, and a scope that rejects leaves its updates unrendered.
+  previousActScope = previousActScope.then(async () => await act(() => settlement));
+  await previousActScope;
+  return response;
+}
+
+testClient.defaults.adapter = sendWithinAct;
 
 const user = userEvent.setup();
 const runningServers: DevServer[] = [];

@@ -1,6 +1,6 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 
-import axios, { type AxiosInstance } from 'axios';
+import type { AxiosInstance } from 'axios';
 
 import type {
   ReauthGrant,
@@ -9,6 +9,7 @@ import type {
   TaskPage,
   TokenGrant,
 } from '../../src/api/api.types';
+import { testClient } from './testClient';
 
 export const DEV_PASSWORD = 'countersign-dev';
 
@@ -31,19 +32,19 @@ export class ApiUser {
       code_challenge: createHash('sha256').update(verifier).digest('base64url'),
       code_challenge_method: 'S256',
     });
-    const redirect = await axios.post(
+    const redirect = await testClient.post(
       `${serverUrl}/auth/authorize?${query}`,
       new URLSearchParams({ email, password: DEV_PASSWORD }).toString(),
       { maxRedirects: 0, validateStatus: (status) => status === 302 || status === 303 },
     );
     const code = new URLSearchParams(redirect.headers.location.split('?')[1]).get('code') ?? '';
     const grant = { ...CLIENT, grant_type: 'authorization_code', code, code_verifier: verifier };
-    const { data } = await axios.post<TokenGrant>(
+    const { data } = await testClient.post<TokenGrant>(
       `${serverUrl}/auth/token`,
       new URLSearchParams(grant).toString(),
     );
     const headers = { Authorization: `Bearer ${data.access_token}` };
-    return new ApiUser(axios.create({ baseURL: serverUrl, headers }), data.biometric_key);
+    return new ApiUser(testClient.create({ baseURL: serverUrl, headers }), data.biometric_key);
   }
 
   async listTasks() {

@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
-import axios from 'axios';
+import { testClient } from './testClient';
 
 const BINARY_PATH = path.join(__dirname, '../../server/bin/countersign-dev');
 
@@ -43,7 +43,7 @@ export class DevServer {
 
   /** Turns the named faults on and every other fault off. */
   async setFaults(faults: Partial<Faults>, organization: Organization = 'harbor'): Promise<void> {
-    await axios.put(`${this.getUrl(organization)}/dev/faults`, faults);
+    await testClient.put(`${this.getUrl(organization)}/dev/faults`, faults);
   }
 
   /** Kills the process and starts another on the same port and data. */

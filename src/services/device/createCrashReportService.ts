@@ -5,7 +5,10 @@ import type { CrashReportService } from '../CrashReportService';
 const CONNECTION_TAG = 'connectionId';
 const NETWORK_FAILURE_PATTERN = /^Request failed: kind=\w+ status=\w+$/;
 
-type CrashReportOptions = Pick<Sentry.ReactNativeOptions, 'dsn' | 'transport' | 'enableNative'>;
+type CrashReportOptions = Pick<
+  Sentry.ReactNativeOptions,
+  'dsn' | 'transport' | 'enableNative' | 'patchGlobalPromise'
+>;
 
 /** An error's message is dropped because it can quote a form value or an address. */
 function redactException({ type, mechanism, stacktrace }: Sentry.Exception): Sentry.Exception {

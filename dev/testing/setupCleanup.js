@@ -1,0 +1,5 @@
+const { cleanup } = require('@testing-library/react-native/pure');
+
+// The library's own cleanup first yields to the event loop, where a pending timer of a sheet, a toast or
+// a store updates the tree outside act(). This hook runs before it and unmounts synchronously.
+afterEach(() => cleanup());

@@ -1,0 +1,4 @@
+import axios from 'axios';
+
+/** Sends the requests that a test makes itself, apart from those of the app under test. */
+export const testClient = axios.create();
