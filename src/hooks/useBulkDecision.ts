@@ -4,7 +4,7 @@ import { toApiError } from '../api/ApiError';
 import { getTask } from '../api/tasks/tasks.api';
 import { findSkipReason } from '../lib/bulkDecision';
 import { createId } from '../lib/createId';
-import { formatCount } from '../lib/fields/fieldMessages';
+import { formatCount } from '../lib/formatCount';
 import type { Account } from '../store/account/openAccount';
 import { selectPrefetchedTasks } from '../store/cache/prefetchSlice';
 import { getTaskWorkState } from '../store/work/workSelectors';

@@ -3,6 +3,7 @@ import moment from 'moment';
 import { useAccount } from '../../context/AccountContext';
 import { useServices } from '../../context/ServicesContext';
 import { getReport, getReportChart, getReportExportUrlPath, listReports } from '../api/reports/reports.api';
+import { getDeviceTimeZone } from '../lib/dates';
 import type { ReportFilter, ReportOrder } from '../lib/reportQuery';
 import { useCachedList } from './useCachedList';
 import { useCachedResource } from './useCachedResource';
@@ -12,8 +13,6 @@ const EXPORT_MIME_TYPES = {
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
   csv: 'text/csv',
 };
-
-const getTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 const getFilterKey = ({ status, startedFrom, startedTo }: ReportFilter) =>
   [status, startedFrom, startedTo].join(',');
@@ -25,13 +24,13 @@ export function useReportList() {
 export function useReportPage(reportId: string, query: ReportFilter & ReportOrder & { page: number }) {
   const key = `reports/page/${reportId}/${getFilterKey(query)}/${[query.sort, query.direction, query.page].join(',')}`;
   return useCachedResource(key, (client) =>
-    getReport(client, reportId, { ...query, timeZone: getTimeZone() }),
+    getReport(client, reportId, { ...query, timeZone: getDeviceTimeZone() }),
   );
 }
 
 export function useReportChart(reportId: string, filter: ReportFilter) {
   return useCachedResource(`reports/chart/${reportId}/${getFilterKey(filter)}`, (client) =>
-    getReportChart(client, reportId, { ...filter, timeZone: getTimeZone() }),
+    getReportChart(client, reportId, { ...filter, timeZone: getDeviceTimeZone() }),
   );
 }
 
@@ -46,7 +45,7 @@ export function useReportExport(report: { id: string; name: string }, query: Rep
       // Each export replaces the previous one of its format, so exports do not accumulate.
       const path = `${account.cacheDirectory}/exports/report.${format}`;
       await account.downloadFile(
-        getReportExportUrlPath(report.id, { ...query, format, timeZone: getTimeZone() }),
+        getReportExportUrlPath(report.id, { ...query, format, timeZone: getDeviceTimeZone() }),
         path,
       );
       const fileName = `${report.name} ${moment().format(moment.HTML5_FMT.DATE)}.${format}`;

@@ -3,6 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { useAccount, useAccountSelector } from '../../context/AccountContext';
 import type { TaskDetail, TaskPage } from '../api/api.types';
 import { getTask, listTasks } from '../api/tasks/tasks.api';
+import { getDeviceTimeZone } from '../lib/dates';
 import { filterOfflineTasks, type TaskFilter } from '../lib/filterOfflineTasks';
 import type { AccountState } from '../store/account/createAccountStore';
 import { TASK_LIST_KEY_PREFIX } from '../store/cache/cacheSlice';
@@ -26,7 +27,7 @@ export function useTaskList({
 }): CachedList<TaskPage> {
   const searchText = query.trim();
   const list = useCachedList(getListKey(filter, searchText), (client, cursor) => {
-    const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+    const timeZone = getDeviceTimeZone();
     return listTasks(client, { filter, query: searchText || undefined, timeZone, cursor });
   });
   const needsPrefetch = list.isOffline || !list.data;

@@ -3,6 +3,11 @@ import moment from 'moment';
 /** An RFC 3339 timestamp, a `YYYY-MM-DD` calendar date, or milliseconds since the epoch. */
 type DateInput = string | number | Date;
 
+/** An IANA name, such as "Europe/Warsaw". */
+export function getDeviceTimeZone(): string {
+  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
 /** "09:12" */
 export function formatClockTime(time: DateInput): string {
   return moment(time).format('HH:mm');

@@ -7,8 +7,8 @@ export interface LocationFix {
   timestamp: number;
 }
 
-export const MAX_FIX_AGE_MS = 30_000;
-export const MAX_FIX_ACCURACY_M = 100;
+const MAX_FIX_AGE_MS = 30_000;
+const MAX_FIX_ACCURACY_M = 100;
 
 /** Returns why `fix` is unacceptable at the time `now`, or null when it is acceptable. */
 export function findFixDefect(fix: LocationFix, now: number): 'stale' | 'inaccurate' | null {

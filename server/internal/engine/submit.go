@@ -95,7 +95,7 @@ func (tx *transaction) startInstance(submission Submission, confirmedBy string) 
 	if tx.version, err = tx.engine.getStartableVersion(tx.q, tx.actor, submission.DefinitionID); err != nil {
 		return err
 	}
-	step := tx.version.StartStep()
+	step := tx.version.GetStartStep()
 	tx.instance = &store.Instance{
 		ID: store.NewID(), DefinitionID: tx.version.ID, VersionID: tx.version.VersionID, OwnerGroup: tx.version.OwnerGroup,
 		Status: StatusActive, StepID: step.ID, StepName: step.Name, InitiatorID: tx.actor.UserID, StartedAt: tx.now,

@@ -52,7 +52,7 @@ func renderDefinition(version *engine.Version, groups []string, includeForm bool
 }
 
 func renderStartForm(version *engine.Version, groups []string) api.Form {
-	step := version.StartStep()
+	step := version.GetStartStep()
 	return renderForm(version, step, version.BuildForm(step, groups, nil))
 }
 

@@ -90,7 +90,7 @@ func FuzzApplyValues(f *testing.F) {
 	f.Add(`{"subject":"a\u2028<b>","account":"x","items":[{"price":-1e2,"receipt":["a"]},{}],"photos":[ ]}`)
 	definition := parseFixture(f, "site-claim.yaml")
 	f.Fuzz(func(t *testing.T, source string) {
-		submission := Submission{Step: definition.StartStep(), Path: &Path{}}
+		submission := Submission{Step: definition.GetStartStep(), Path: &Path{}}
 		if json.Unmarshal([]byte(source), &submission.Submitted) != nil {
 			return
 		}

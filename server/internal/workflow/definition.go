@@ -230,8 +230,8 @@ type Chart struct {
 // Fingerprint is a hash of the definition's content. Comments and formatting do not affect it.
 func (d *Definition) Fingerprint() string { return d.fingerprint }
 
-// StartStep returns the step that holds the start form.
-func (d *Definition) StartStep() *Step { return d.Steps[0] }
+// GetStartStep returns the step that holds the start form.
+func (d *Definition) GetStartStep() *Step { return d.Steps[0] }
 
 // FindStep returns the step with the given id, or nil.
 func (d *Definition) FindStep(id string) *Step { return d.stepsByID[id] }

@@ -35,7 +35,7 @@ func (d *Definition) canEdit(step *Step, groups []string, field *Field) bool {
 	if field.IsComputed() || (mode != ModeRequired && mode != ModeEditable) {
 		return false
 	}
-	return field.CanView(groups) || step == d.StartStep()
+	return field.CanView(groups) || step == d.GetStartStep()
 }
 
 // FindBlockingField returns a visible field that step requires, that is empty in values, and that

@@ -57,7 +57,7 @@ type Progress struct {
 // For a stepID that is empty or unknown, it returns the end of the route predicted from the start.
 func (d *Definition) CalculateProgress(stepID string, values Values) Progress {
 	if d.FindStep(stepID) == nil {
-		stepCount := 1 + len(d.ListUpcomingSteps(d.StartStep().ID, values))
+		stepCount := 1 + len(d.ListUpcomingSteps(d.GetStartStep().ID, values))
 		return Progress{StepNumber: stepCount, StepCount: stepCount}
 	}
 	distance, isReachable := d.measureDistances(func(path *Path) []string {
@@ -72,8 +72,8 @@ func (d *Definition) CalculateProgress(stepID string, values Values) Progress {
 
 // measureDistances maps each reachable step's id to the number of transitions from the start step.
 func (d *Definition) measureDistances(listTargetIDs func(*Path) []string) map[string]int {
-	distances := map[string]int{d.StartStep().ID: 0}
-	for queue := []*Step{d.StartStep()}; len(queue) > 0; queue = queue[1:] {
+	distances := map[string]int{d.GetStartStep().ID: 0}
+	for queue := []*Step{d.GetStartStep()}; len(queue) > 0; queue = queue[1:] {
 		for _, path := range queue[0].Paths {
 			for _, targetID := range listTargetIDs(path) {
 				if _, isVisited := distances[targetID]; !isVisited && targetID != "" {

@@ -92,7 +92,7 @@ func (v validator) validateScanRule() {
 	v.validatePattern(rule.position.getLine("pattern"), rule.Pattern)
 	line := rule.position.getLine("field")
 	field := v.resolveField(line, "scan.field", rule.Field, FieldScan, FieldText)
-	if field != nil && !v.definition.canEdit(v.definition.StartStep(), nil, field) {
+	if field != nil && !v.definition.canEdit(v.definition.GetStartStep(), nil, field) {
 		v.addError(line, "scan.field %q must be required or editable on the first step", field.Key)
 	}
 }

@@ -26,7 +26,7 @@ func (v validator) validateAssignees(step *Step) {
 			v.resolveField(assignee.position.line, "an assignee of step "+step.ID, assignee.Field, FieldPerson)
 		}
 	}
-	if step.Assignee == nil && step != v.definition.StartStep() {
+	if step.Assignee == nil && step != v.definition.GetStartStep() {
 		v.addError(step.position.line, "missing key \"assignee\" in step %q", step.ID)
 	}
 	if step.Completion == CompletionAll && (step.Assignee == nil || step.Assignee.Group == "") {
@@ -54,7 +54,7 @@ func (v validator) validateTarget(line int, stepID string) {
 	target := v.definition.FindStep(stepID)
 	if target == nil {
 		v.addError(line, "targetStepId refers to unknown step %q", stepID)
-	} else if target == v.definition.StartStep() && target.Assignee == nil {
+	} else if target == v.definition.GetStartStep() && target.Assignee == nil {
 		v.addError(target.position.line, "missing key \"assignee\" in step %q, which the path on line %d leads back to", stepID, line)
 	}
 }

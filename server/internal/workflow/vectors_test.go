@@ -88,7 +88,7 @@ func buildVectorDefinition(t *testing.T, fields []vectorField) *Definition {
 
 func applyStartValues(definition *Definition, values Values, requiresValidation bool) (Applied, FieldErrors) {
 	path := &Path{RequiresValidation: requiresValidation}
-	return definition.ApplyValues(Submission{Step: definition.StartStep(), Path: path, Submitted: values})
+	return definition.ApplyValues(Submission{Step: definition.GetStartStep(), Path: path, Submitted: values})
 }
 
 func TestValueVectors(t *testing.T) {

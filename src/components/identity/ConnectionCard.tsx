@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useBiometricSessionState } from '../../../context/BiometricSessionContext';
 import { useAccountRegistry } from '../../../context/DataContext';
 import { listTasks } from '../../api/tasks/tasks.api';
+import { formatCount } from '../../lib/formatCount';
 import { formatServerAddress } from '../../lib/serverAddress';
 import type { Connection } from '../../store/app/connectionsSlice';
 import { isConnectionLocked } from '../../store/identity/createBiometricSession';
@@ -32,7 +33,7 @@ function useConnectionStatus(connection: Connection) {
 
   if (!isOpen) return { label: isLocked ? 'Locked' : 'Signed out', tone: 'neutral' } as const;
   if (taskCount === undefined) return { label: 'Signed in', tone: 'primary' } as const;
-  return { label: taskCount === 1 ? '1 task' : `${taskCount} tasks`, tone: 'primary' } as const;
+  return { label: formatCount(taskCount, 'task'), tone: 'primary' } as const;
 }
 
 interface ConnectionCardProps {

@@ -5,7 +5,7 @@ import { useServices } from '../../../context/ServicesContext';
 import type { Path, Task } from '../../api/api.types';
 import { useBulkDecision, type BulkResult } from '../../hooks/useBulkDecision';
 import { useTask } from '../../hooks/useTasks';
-import { formatCount } from '../../lib/fields/fieldMessages';
+import { formatCount } from '../../lib/formatCount';
 import { MAX_COMMENT_LENGTH, validateComment } from '../../lib/formInput';
 import { AppButton } from '../AppButton';
 import { PathButtons } from '../form/PathButtons';

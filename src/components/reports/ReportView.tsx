@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccount } from '../../../context/AccountContext';
 import type { InstanceStatus } from '../../api/api.types';
 import { useReportList, useReportPage } from '../../hooks/useReports';
-import { formatCount } from '../../lib/fields/fieldMessages';
+import { formatCount } from '../../lib/formatCount';
 import { describePeriod, toggleOrder, type ReportFilter, type ReportOrder } from '../../lib/reportQuery';
 import { calculateColumnWidths } from '../../lib/reportTable';
 import { tokens } from '../../theme';

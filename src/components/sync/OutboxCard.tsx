@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useAccountSelector } from '../../../context/AccountContext';
 import { useHasNetwork } from '../../hooks/useIsOffline';
 import { formatTimeFromNow, formatTimestamp } from '../../lib/dates';
+import { formatCount } from '../../lib/formatCount';
 import type { OutboxItem } from '../../store/work/work.types';
 import { getUploadedFraction, listSubmittedAttachments } from '../../store/work/workSelectors';
 import { AppText } from '../AppText';
@@ -38,10 +39,7 @@ function RetryCountdown({ nextAttemptAt }: { nextAttemptAt: number }) {
   }, []);
 
   const seconds = Math.max(Math.ceil((nextAttemptAt - now) / 1000), 1);
-  const delay =
-    seconds < 60
-      ? `in ${seconds} ${seconds === 1 ? 'second' : 'seconds'}`
-      : formatTimeFromNow(nextAttemptAt, now);
+  const delay = seconds < 60 ? `in ${formatCount(seconds, 'second')}` : formatTimeFromNow(nextAttemptAt, now);
   return <StatusText>{`Next try ${delay}`}</StatusText>;
 }
 
@@ -65,8 +63,7 @@ function SendingStatus({ item }: { item: OutboxItem }) {
   const uploadedCount = attachments.filter(({ uploadState }) => uploadState === 'Uploaded').length;
   if (uploadedCount === attachments.length) return <StatusText>Waiting for the server</StatusText>;
 
-  const noun = attachments.length === 1 ? 'attachment' : 'attachments';
-  const label = `Uploading ${uploadedCount + 1} of ${attachments.length} ${noun}`;
+  const label = `Uploading ${uploadedCount + 1} of ${formatCount(attachments.length, 'attachment')}`;
   return (
     <>
       <FractionBar fraction={getUploadedFraction(attachments, upload)} label={label} />

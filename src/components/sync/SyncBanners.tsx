@@ -6,6 +6,7 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { useOutboxItems } from '../../hooks/useOutbox';
 import { useStorageFailure } from '../../hooks/useStorageFailure';
 import { formatClockTime, formatTimestamp } from '../../lib/dates';
+import { formatCount } from '../../lib/formatCount';
 import { NoticeBanner } from '../NoticeBanner';
 
 const STORAGE_MESSAGES = {
@@ -41,7 +42,7 @@ export function StorageFailureBanner() {
   );
 }
 
-export function OutboxBanner() {
+function OutboxBanner() {
   const navigation = useNavigation();
   const items = useOutboxItems();
   const failedCount = items.filter(({ state }) => state === 'Failed').length;
@@ -52,7 +53,7 @@ export function OutboxBanner() {
   const parts = [
     failedCount > 0 && `${failedCount} not sent`,
     waitingCount > 0 && `${waitingCount} waiting to send`,
-    orphanedCount > 0 && `${orphanedCount} ${orphanedCount === 1 ? 'draft' : 'drafts'} without a task`,
+    orphanedCount > 0 && `${formatCount(orphanedCount, 'draft')} without a task`,
   ];
   return (
     <NoticeBanner

@@ -1,6 +1,4 @@
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
+import { formatCount } from '../formatCount';
 
 /** Messages shown at a field. They equal the server's. */
 export const FIELD_MESSAGES = {

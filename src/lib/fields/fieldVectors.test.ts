@@ -1,6 +1,7 @@
 import vectorFile from '../../../testdata/field-vectors.json';
 import type { Condition, FieldValues, FormField } from '../../api/api.types';
-import { evaluateForm, matchesCondition, matchesPattern, validateFormValues } from '.';
+import { evaluateForm, matchesPattern, validateFormValues } from '.';
+import { matchesCondition } from './conditions';
 
 type VectorField = Omit<FormField, 'label' | 'required' | 'readOnly' | 'columns'> & {
   required?: boolean;

@@ -1,6 +1,6 @@
 import type { FormField, Person } from '../../api/api.types';
 import { formatCalendarDate } from '../dates';
-import { formatCount } from './fieldMessages';
+import { formatCount } from '../formatCount';
 import { isEmptyValue, isFiniteNumber, isLocationValue } from './fieldValues';
 import { formatLocaleNumber } from './localeNumbers';
 

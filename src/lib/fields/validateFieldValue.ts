@@ -13,7 +13,7 @@ import {
 } from './fieldValues';
 import { matchesPattern } from './patterns';
 
-export const MAX_ATTACHMENTS = 50;
+export const MAX_ATTACHMENT_COUNT = 50;
 export const MAX_SCAN_LENGTH = 4096;
 export const MAX_TABLE_ROWS = 500;
 
@@ -44,7 +44,7 @@ function validateAttachments(value: unknown): string | undefined {
   if (!Array.isArray(value) || !value.every((id) => typeof id === 'string' && id !== '')) {
     return FIELD_MESSAGES.invalidAttachment;
   }
-  if (value.length > MAX_ATTACHMENTS) return FIELD_MESSAGES.tooManyAttachments(MAX_ATTACHMENTS);
+  if (value.length > MAX_ATTACHMENT_COUNT) return FIELD_MESSAGES.tooManyAttachments(MAX_ATTACHMENT_COUNT);
   return new Set(value).size < value.length ? FIELD_MESSAGES.invalidAttachment : undefined;
 }
 

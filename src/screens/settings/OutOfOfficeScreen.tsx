@@ -27,7 +27,7 @@ import { PersonPickerSheet } from '../../components/people/PersonPickerSheet';
 import { ABSENCE_CACHE_KEY, useAbsenceSetting } from '../../hooks/identity/useAccountSettings';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useShowToast } from '../../hooks/useShowToast';
-import { formatDayAndMonth } from '../../lib/dates';
+import { formatDayAndMonth, getDeviceTimeZone } from '../../lib/dates';
 import type { AppScreenProps } from '../../navigation/types';
 
 interface AbsenceValues {
@@ -80,7 +80,7 @@ function AbsenceForm({ absence, onDone }: { absence?: Absence; onDone(): void })
   }
 
   async function saveAbsence({ substitute: person, ...dates }: AbsenceValues) {
-    const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+    const timeZone = getDeviceTimeZone();
     try {
       const setting = await setAbsence(client, { ...dates, substituteId: person?.id ?? '', timeZone });
       finishEditing(setting, 'Out of office saved');

@@ -12,7 +12,7 @@ import type { AccountState, AccountStore } from '../account/createAccountStore';
 import type { ResponseCache } from './createResponseCache';
 import { pagesPrefetched, selectPrefetchedDefinitions, selectPrefetchedTasks } from './prefetchSlice';
 
-export const MAX_PREFETCHED_TASK_COUNT = 500;
+const MAX_PREFETCHED_TASK_COUNT = 500;
 const MAX_PREFETCHED_PERSON_COUNT = 2000;
 const PEOPLE_MAX_AGE_MS = 24 * 60 * 60_000;
 const MAX_PAGE_SIZE = 200;

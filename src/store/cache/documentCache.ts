@@ -3,7 +3,7 @@ import { getFileExtension } from '../../lib/fileNames';
 import type { FileDownloadOptions, FileService, StoredFile } from '../../services/FileService';
 import type { Account } from '../account/openAccount';
 
-export const MAX_DOCUMENT_CACHE_BYTES = 200 * 1024 * 1024;
+const MAX_DOCUMENT_CACHE_BYTES = 200 * 1024 * 1024;
 
 export interface DocumentReference {
   attachmentId: string;

@@ -1,7 +1,8 @@
 import { StubServer } from '../../../dev/testing/StubServer';
 import { TestDevice } from '../../../dev/testing/TestDevice';
 import { attachTestPhoto, saveTestDraft, submitTestDraft } from '../../../dev/testing/workBuilders';
-import { MAX_ATTACHMENT_BYTES, MAX_ATTACHMENT_COUNT } from './createDrafts';
+import { MAX_ATTACHMENT_COUNT } from '../../lib/fields';
+import { MAX_ATTACHMENT_BYTES } from './createDrafts';
 
 let device: TestDevice;
 let draftId: string;

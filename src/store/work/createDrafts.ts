@@ -1,4 +1,5 @@
 import { createId } from '../../lib/createId';
+import { MAX_ATTACHMENT_COUNT } from '../../lib/fields';
 import type { FileService } from '../../services/FileService';
 import { SHARED_COPY_DIRECTORY } from '../../services/SharingService';
 import type { AccountStore } from '../account/createAccountStore';
@@ -7,7 +8,6 @@ import { findDraftSubmission, findTaskDraft, isDraftLocked } from './workSelecto
 import { workActions } from './workSlice';
 
 export const MAX_ATTACHMENT_BYTES = 20 * 1024 * 1024;
-export const MAX_ATTACHMENT_COUNT = 50;
 
 export type NewAttachment = Omit<DraftAttachment, 'id' | 'path' | 'sizeBytes' | 'uploadState'> & {
   /** A capture or picked copy, which is moved into the account's directory. */

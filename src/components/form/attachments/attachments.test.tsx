@@ -4,7 +4,8 @@ import { SAMPLE_PDF_URI, SAMPLE_PHOTO_URI } from '../../../../dev/fakes/sampleFi
 import { buildField, changeText, FormFixture, pressControl } from '../../../../dev/testing/FormFixture';
 import { buildTaskDetail } from '../../../../dev/testing/workBuilders';
 import { MAX_VOICE_DURATION_MS } from '../../../hooks/useVoiceRecorder';
-import { MAX_ATTACHMENT_BYTES, MAX_ATTACHMENT_COUNT } from '../../../store/work/createDrafts';
+import { MAX_ATTACHMENT_COUNT } from '../../../lib/fields';
+import { MAX_ATTACHMENT_BYTES } from '../../../store/work/createDrafts';
 
 const fixture = new FormFixture();
 const listAttachments = () => fixture.drafts.flatMap(({ attachments }) => attachments);

@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { useAccount } from '../../../../context/AccountContext';
 import { useServices } from '../../../../context/ServicesContext';
 import { buildCaptureFileName } from '../../../lib/attachmentText';
+import { MAX_ATTACHMENT_COUNT } from '../../../lib/fields';
 import type { VoiceRecording } from '../../../services/AudioService';
-import { MAX_ATTACHMENT_COUNT, type NewAttachment } from '../../../store/work/createDrafts';
+import type { NewAttachment } from '../../../store/work/createDrafts';
 import { useFormSession } from '../FormSession';
 
 export interface AttachmentTarget {
