@@ -1,4 +1,4 @@
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 
 import { App } from './App';
 import { buildField, buildPath } from './dev/testing/FormFixture';
@@ -27,7 +27,7 @@ describe('a cold start with a cache, while no request gets a response', () => {
 
     server.intercept = () => new Promise(() => undefined);
     await device.restart();
-    render(<App services={device.services} />);
+    await renderAsync(<App services={device.services} />);
   });
   afterEach(() => act(() => device.stop()));
 

@@ -1,4 +1,4 @@
-import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { renderTabScreen } from '../../../dev/testing/renderTabScreen';
 import { createProblem, StubServer } from '../../../dev/testing/StubServer';
@@ -38,7 +38,7 @@ const confirmIdentity = jest.fn<Promise<string | null>, [{ submissionIds: string
 const buildTask = (id: string, overrides?: Partial<TaskDetail>) =>
   buildTaskDetail(id, { form: FORM, values: { costCentre: 'Fleet' }, ...overrides });
 const listSubmissions = () => server.listRequests('POST /submissions').map(({ body }) => body);
-const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async (name: string) => fireEventAsync.press(await screen.findByRole('button', { name }));
 
 async function selectFirstTask(tasks: TaskDetail[]) {
   server.setHandler('GET /tasks', () => ({ body: buildTaskPage(tasks) }));
@@ -46,7 +46,7 @@ async function selectFirstTask(tasks: TaskDetail[]) {
   await device.signIn(server);
   renderTabScreen(device, 'Inbox', { confirmIdentity });
   await pressButton('Select several tasks');
-  fireEvent.press(await screen.findByRole('checkbox', { name: /^Task 1,/ }));
+  await fireEventAsync.press(await screen.findByRole('checkbox', { name: /^Task 1,/ }));
 }
 
 async function selectAllTasks(tasks = [buildTask('1'), buildTask('2')]) {
