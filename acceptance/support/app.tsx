@@ -1,5 +1,5 @@
 import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
-import axios, { type InternalAxiosRequestConfig } from 'axios';
+import { getAdapter, type InternalAxiosRequestConfig } from 'axios';
 import NodeWebSocket from 'ws';
 
 import { App } from '../../App';
@@ -13,7 +13,7 @@ configure({ asyncUtilTimeout: 30_000 });
 // React Native's WebSocket needs its native module; this one makes real connections.
 Object.assign(globalThis, { WebSocket: NodeWebSocket });
 
-const sendOverHttp = axios.getAdapter('http');
+const sendOverHttp = getAdapter('http');
 let previousActScope: Promise<unknown> = Promise.resolve();
 
 /** The app keeps running while a test awaits a request of its own, so that wait is an act() scope. */

@@ -1,4 +1,4 @@
-import axios from 'axios';
+import { create } from 'axios';
 
 /** Sends the requests that a test makes itself, apart from those of the app under test. */
-export const testClient = axios.create();
+export const testClient = create();
