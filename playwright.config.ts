@@ -16,6 +16,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   forbidOnly: true,
+  workers: 2,
   reporter: 'list',
   projects: [
     { name: 'tests', testMatch: '*.spec.ts' },

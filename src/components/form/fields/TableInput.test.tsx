@@ -25,9 +25,13 @@ it('computes the amount and the total exactly while the user types', async () =>
 
 it('submits the rows without their computed cells', async () => {
   await fixture.openTask(LINE_ITEM_FIELDS, { values: { items: [{ ...HOTEL, amount: 240 }], total: 240 } });
+  await pressControl('Add row to Items');
+  changeText('Description', 'Taxi');
+  changeText('Quantity', '1');
+  changeText('Price', '35.5');
   await pressControl('Submit');
   await screen.findByText('Inbox screen');
-  expect(fixture.submissions[0]?.values).toEqual({ items: [HOTEL] });
+  expect(fixture.submissions[0]?.values).toEqual({ items: [HOTEL, TAXI] });
 });
 
 it('removes a row and keeps the next one', async () => {
