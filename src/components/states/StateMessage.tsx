@@ -49,13 +49,13 @@ export function NoResultsState({ query, onClear }: { query?: string; onClear: ()
 }
 
 interface LoadErrorStateProps {
-  title?: string;
+  title: string;
   /** The cause, in the user's words. */
   message: string;
   onRetry: () => void;
 }
 
-export function LoadErrorState({ title = 'Couldn’t load this', message, onRetry }: LoadErrorStateProps) {
+export function LoadErrorState({ title, message, onRetry }: LoadErrorStateProps) {
   useAnnouncement(`${title}. ${message}`);
   return (
     <StateMessage icon="cloud-offline-outline" tone="danger" title={title} message={message}>

@@ -175,7 +175,7 @@ export function OutOfOfficeScreen({ navigation }: AppScreenProps<'OutOfOffice'>)
       ) : (
         <ScreenScrollView>
           {error ? (
-            <LoadErrorState message={error.message} onRetry={refresh} />
+            <LoadErrorState title="Couldn’t load this setting" message={error.message} onRetry={refresh} />
           ) : (
             <SkeletonRows rowCount={2} />
           )}
