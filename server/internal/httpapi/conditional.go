@@ -1,12 +1,17 @@
 package httpapi
 
 import (
-	"crypto/sha256"
-	"encoding/base64"
-	"encoding/json"
+	"fmt"
 	"net/http"
 	"strings"
+
+	"github.com/bytedance/sonic"
+	"github.com/cespare/xxhash/v2"
 )
+
+// listEncoder encodes the most frequent responses faster than encoding/json. Sorted keys keep the
+// ETag stable. Raw JSON in these responses was validated when it was stored.
+var listEncoder = sonic.Config{SortMapKeys: true, NoValidateJSONMarshaler: true}.Froze()
 
 // conditionalResponse is a JSON body whose ETag is its hash, or 304 if the client has that body.
 type conditionalResponse struct {
@@ -15,7 +20,7 @@ type conditionalResponse struct {
 }
 
 func newConditionalResponse(ifNoneMatch *string, value any) (conditionalResponse, error) {
-	body, err := json.Marshal(value)
+	body, err := listEncoder.Marshal(value)
 	return conditionalResponse{body: body, ifNoneMatch: getValue(ifNoneMatch)}, err
 }
 
@@ -28,8 +33,7 @@ func (r conditionalResponse) VisitListDefinitionsResponse(writer http.ResponseWr
 }
 
 func (r conditionalResponse) writeResponse(writer http.ResponseWriter) error {
-	hash := sha256.Sum256(r.body)
-	tag := `"` + base64.RawURLEncoding.EncodeToString(hash[:]) + `"`
+	tag := fmt.Sprintf(`"%016x"`, xxhash.Sum64(r.body))
 	// The tag is weak, because the compressed and the plain body share it.
 	writer.Header().Set("ETag", "W/"+tag)
 	if strings.Contains(r.ifNoneMatch, tag) {
