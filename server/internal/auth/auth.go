@@ -84,7 +84,7 @@ func (s *Service) UsesOIDC() bool {
 // DeleteExpired removes expired sessions, codes, links and rate limit attempts. They are refused
 // whether or not this has run.
 func (s *Service) DeleteExpired(ctx context.Context) error {
-	return s.store.Write(ctx, func(queries *store.Queries) error { return queries.DeleteExpiredCredentials(s.getTime()) })
+	return s.store.Write(ctx, func(queries *store.Queries) error { return queries.DeleteExpiredCredentials(s.getNow()) })
 }
 
 // NormalizeEmail returns email in the form in which it is stored.
@@ -92,7 +92,7 @@ func NormalizeEmail(email string) string {
 	return strings.ToLower(strings.TrimSpace(email))
 }
 
-func (s *Service) getTime() time.Time {
+func (s *Service) getNow() time.Time {
 	return store.NormalizeTime(s.clock())
 }
 

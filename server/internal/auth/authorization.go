@@ -97,7 +97,7 @@ func (s *Service) issueCode(queries *store.Queries, request Authorization, userI
 		UserID:        userID,
 		CodeChallenge: request.CodeChallenge,
 		RedirectURI:   request.RedirectURI,
-		ExpiresAt:     s.getTime().Add(codeLifetime),
+		ExpiresAt:     s.getNow().Add(codeLifetime),
 	})
 }
 
@@ -107,7 +107,7 @@ func (s *Service) issueCode(queries *store.Queries, request Authorization, userI
 func (s *Service) redeemCode(ctx context.Context, code, verifier string, use func(*store.Queries, store.AuthorizationCode) error) error {
 	var refusal error
 	err := s.store.Write(ctx, func(queries *store.Queries) error {
-		record, err := queries.TakeAuthorizationCode(hashSecret(code), s.getTime())
+		record, err := queries.TakeAuthorizationCode(hashSecret(code), s.getNow())
 		if err != nil {
 			return store.ReplaceNotFound(err, ErrInvalidGrant)
 		}

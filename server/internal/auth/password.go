@@ -18,8 +18,8 @@ const MinPasswordLength = 8
 // bcrypt ignores everything after this many bytes when it compares.
 const maxPasswordBytes = 72
 
-// ErrWrongCredentials is returned alike for an unknown email, a disabled user and a wrong password.
-var ErrWrongCredentials = problem.New(problem.CodeInvalidToken, "That email and password do not match. Check them and try again.")
+// ErrInvalidCredentials is returned alike for an unknown email, a disabled user and a wrong password.
+var ErrInvalidCredentials = problem.New(problem.CodeInvalidToken, "That email and password do not match. Check them and try again.")
 
 var errPasswordsUnused = problem.New(problem.CodeForbidden, "Your organization uses single sign-on, so there is no Countersign password.")
 
@@ -49,7 +49,7 @@ func (s *Service) ChangePassword(ctx context.Context, caller Caller, currentPass
 	err = s.runWithPassword(ctx, credentials, func(queries *store.Queries, userID string) error {
 		return replacePassword(queries, userID, hash, caller.SessionID)
 	})
-	if errors.Is(err, ErrWrongCredentials) {
+	if errors.Is(err, ErrInvalidCredentials) {
 		return newFieldError("currentPassword", "That is not your current password.")
 	}
 	return err
@@ -75,7 +75,7 @@ func (s *Service) HashPassword(password string) (string, error) {
 	return string(hash), err
 }
 
-// runWithPassword runs operation in a write transaction if credentials are right, and counts a
+// runWithPassword runs operation in a write transaction if credentials are valid, and counts a
 // failure otherwise. The limit is checked again after the slow comparison, so that parallel
 // guesses do not all pass the first check and then learn their result.
 func (s *Service) runWithPassword(ctx context.Context, credentials Credentials, operation func(queries *store.Queries, userID string) error) error {
@@ -105,12 +105,12 @@ func (s *Service) runWithPassword(ctx context.Context, credentials Credentials, 
 			return err
 		}
 		if current.PasswordHash != user.PasswordHash {
-			return ErrWrongCredentials
+			return ErrInvalidCredentials
 		}
 		return operation(queries, user.ID)
 	})
 	if err == nil && !isMatch {
-		return ErrWrongCredentials
+		return ErrInvalidCredentials
 	}
 	return err
 }

@@ -16,7 +16,7 @@ const SetPasswordPath = "/auth/set-password"
 const (
 	invitationLifetime = 7 * 24 * time.Hour
 	resetLinkLifetime  = time.Hour
-	// minResetInterval bounds the mail that a stranger can cause to be sent to one user.
+	// minResetInterval bounds the mail that an anonymous client can cause to be sent to one user.
 	minResetInterval = 2 * time.Minute
 	// resetSubject makes the rate limit count all reset requests of one client address together.
 	resetSubject = "Password reset"
@@ -42,7 +42,7 @@ func (s *Service) CreateInvitation(queries *store.Queries, user store.User) (Pas
 	if err := queries.DeletePasswordLinks(user.ID); err != nil {
 		return PasswordLink{}, err
 	}
-	now := s.getTime()
+	now := s.getNow()
 	link := store.PasswordLink{
 		ID: store.NewID(), UserID: user.ID, IsInvitation: true, MailPending: true, CreatedAt: now, ExpiresAt: now.Add(invitationLifetime),
 	}
@@ -98,7 +98,7 @@ func (s *Service) SetPassword(ctx context.Context, link PasswordLink, password s
 // GetPasswordLink returns the link with the given id, or store.ErrNotFound if it is no longer valid.
 func (s *Service) GetPasswordLink(ctx context.Context, id string) (PasswordLink, error) {
 	queries := s.store.Read(ctx)
-	link, err := queries.GetPasswordLink(id, s.getTime())
+	link, err := queries.GetPasswordLink(id, s.getNow())
 	if err != nil {
 		return PasswordLink{}, err
 	}
@@ -114,7 +114,7 @@ func (s *Service) createResetLink(queries *store.Queries, email string) error {
 	if err != nil {
 		return err
 	}
-	now := s.getTime()
+	now := s.getNow()
 	if hasRecentLink, err := queries.HasResetLinkSince(user.ID, now.Add(-minResetInterval)); err != nil || hasRecentLink {
 		return err
 	}

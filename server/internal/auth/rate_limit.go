@@ -28,7 +28,7 @@ func (s *Service) newRateLimitKey(subject, clientAddress string) store.RateLimit
 
 // checkRateLimit refuses if key has maxAttemptCount attempts within the last attemptWindow.
 func (s *Service) checkRateLimit(queries *store.Queries, key store.RateLimitKey) error {
-	now := s.getTime()
+	now := s.getNow()
 	expiries, err := queries.ListAttemptExpiries(key, now)
 	if err != nil || len(expiries) < maxAttemptCount {
 		return err
@@ -57,5 +57,5 @@ func (s *Service) writeWithinRateLimit(ctx context.Context, key store.RateLimitK
 }
 
 func (s *Service) recordAttempt(queries *store.Queries, key store.RateLimitKey) error {
-	return queries.RecordAttempt(key, s.getTime().Add(attemptWindow))
+	return queries.RecordAttempt(key, s.getNow().Add(attemptWindow))
 }

@@ -91,7 +91,7 @@ func (s *Service) confirmIdentity(ctx context.Context, caller Caller, request Re
 }
 
 func (s *Service) checkBiometricKey(ctx context.Context, caller Caller, key string) error {
-	session, err := s.store.Read(ctx).GetSession(caller.SessionID, s.getTime())
+	session, err := s.store.Read(ctx).GetSession(caller.SessionID, s.getNow())
 	if err == nil && !isSameSecret(hashSecret(key), session.BiometricKeyHash) {
 		return errNotConfirmed
 	}

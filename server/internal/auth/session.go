@@ -53,7 +53,7 @@ func (s *Service) Authenticate(ctx context.Context, accessToken string) (Caller,
 	if !s.parseJWT(accessToken, audienceAccess, &claims) {
 		return Caller{}, ErrInvalidToken
 	}
-	user, err := s.store.Read(ctx).GetSessionUser(claims.SessionID, s.getTime())
+	user, err := s.store.Read(ctx).GetSessionUser(claims.SessionID, s.getNow())
 	if err != nil {
 		return Caller{}, store.ReplaceNotFound(err, ErrInvalidToken)
 	}
@@ -95,7 +95,7 @@ func (s *Service) Refresh(ctx context.Context, refreshToken string) (Tokens, err
 	var tokens Tokens
 	var isAccepted bool
 	err := s.store.Write(ctx, func(queries *store.Queries) error {
-		now := s.getTime()
+		now := s.getNow()
 		token, err := queries.GetRefreshToken(hashSecret(refreshToken))
 		if err != nil {
 			return err
@@ -126,7 +126,7 @@ func (s *Service) Refresh(ctx context.Context, refreshToken string) (Tokens, err
 
 // ListSessions returns up to limit sessions of the caller, newest first, that precede beforeID if it is set.
 func (s *Service) ListSessions(ctx context.Context, caller Caller, beforeID string, limit int) ([]store.Session, error) {
-	return s.store.Read(ctx).ListSessions(caller.UserID, beforeID, limit, s.getTime())
+	return s.store.Read(ctx).ListSessions(caller.UserID, beforeID, limit, s.getNow())
 }
 
 // EndSession signs one of the caller's devices out.
@@ -144,7 +144,7 @@ func (s *Service) createSession(queries *store.Queries, userID, deviceName strin
 	if err := requireEnabledUser(queries, userID); err != nil {
 		return Tokens{}, err
 	}
-	now := s.getTime()
+	now := s.getNow()
 	biometricKey := generateSecret()
 	session := store.Session{
 		ID:               store.NewID(),

@@ -1,4 +1,4 @@
-// Package delivery sends the mail and webhooks that committed changes call for. Its state is in
+// Package delivery sends the mail and webhooks that committed changes require. Its state is in
 // the database: an attempt first claims its row, so any number of workers and replicas may try the
 // same delivery. A delivery is repeated only if a process stops between sending and recording it.
 package delivery
@@ -26,7 +26,7 @@ const (
 	maxAttemptCount = 150
 )
 
-// errUndeliverable marks a failure that no retry can mend.
+// errUndeliverable marks a permanent failure, which is not retried.
 var errUndeliverable = errors.New("undeliverable")
 
 // Channel produces and sends the deliveries of one kind.

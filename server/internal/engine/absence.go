@@ -48,8 +48,8 @@ func (e *Engine) SetAbsence(ctx context.Context, caller auth.Caller, absence Abs
 		UserID:       caller.UserID,
 		SubstituteID: absence.Substitute.ID,
 		TimeZone:     absence.Location.String(),
-		StartsAt:     getDayStart(absence.StartsOn, 0, absence.Location),
-		EndsAt:       getDayStart(absence.EndsOn, 1, absence.Location),
+		StartsAt:     GetDayStart(absence.StartsOn, 0, absence.Location),
+		EndsAt:       GetDayStart(absence.EndsOn, 1, absence.Location),
 	}
 	switch {
 	case row.SubstituteID == caller.UserID:
@@ -69,7 +69,7 @@ func (e *Engine) SetAbsence(ctx context.Context, caller auth.Caller, absence Abs
 	})
 }
 
-// checkSubstitute refuses a substitute who is away themselves, because their own substitute would not take over.
+// checkSubstitute refuses a substitute whose own absence overlaps, because their own substitute would not take over.
 func checkSubstitute(q *store.Queries, absence store.Absence, now time.Time) error {
 	substitute, err := q.GetUser(absence.SubstituteID)
 	if errors.Is(err, store.ErrNotFound) || substitute.Disabled {
@@ -91,14 +91,4 @@ func checkSubstitute(q *store.Queries, absence store.Absence, now time.Time) err
 // DeleteAbsence ends caller's absence at once.
 func (e *Engine) DeleteAbsence(ctx context.Context, caller auth.Caller) error {
 	return e.options.Store.Write(ctx, func(q *store.Queries) error { return q.DeleteAbsence(caller.UserID) })
-}
-
-// getDayStart returns the first instant, in location, of the day dayOffset days after the date of day.
-func getDayStart(day time.Time, dayOffset int, location *time.Location) time.Time {
-	start := time.Date(day.Year(), day.Month(), day.Day()+dayOffset, 0, 0, 0, 0, location)
-	// Where daylight saving time skips midnight, time.Date may answer with the evening before.
-	if start.Hour() == 23 {
-		return start.Add(time.Hour)
-	}
-	return start
 }

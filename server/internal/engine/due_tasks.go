@@ -10,7 +10,7 @@ import (
 
 const dueTaskBatchSize = 200
 
-// ProcessDueTasks sends one reminder for each task that has fallen due, and
+// ProcessDueTasks sends one reminder for each task that is due, and
 // passes it to its step's escalationAssignee. Replicas may call it at the same time.
 func (e *Engine) ProcessDueTasks(ctx context.Context) error {
 	for {

@@ -53,7 +53,7 @@ func (e *Engine) ListTasks(ctx context.Context, caller auth.Caller, request Inbo
 	}
 	viewer := e.newViewer(caller)
 	location := cmp.Or(request.Location, time.UTC)
-	dayEnd := getDayStart(viewer.Now.In(location), 1, location)
+	dayEnd := GetDayStart(viewer.Now.In(location), 1, location)
 	filter := store.InboxFilter{Query: request.Query, After: after, Limit: request.getLimit() + 1}
 	switch request.Filter {
 	case FilterOverdue:
@@ -123,8 +123,8 @@ func (e *Engine) describeTasks(q *store.Queries, viewer store.Viewer, rows []sto
 			Task:       &row.Task,
 			Version:    version,
 			IsOverdue:  row.DueAt.Before(viewer.Now),
-			ClaimedBy:  directory(users).findPerson(row.ClaimedByID),
-			OnBehalfOf: directory(users).findPerson(row.AbsentUserID),
+			ClaimedBy:  userIndex(users).findPerson(row.ClaimedByID),
+			OnBehalfOf: userIndex(users).findPerson(row.AbsentUserID),
 		}
 	}
 	return tasks, nil

@@ -97,6 +97,14 @@ func (e *Engine) CancelInstance(ctx context.Context, caller auth.Caller, remark 
 // permission reports whether caller has a role in instance.
 type permission func(caller auth.Caller, instance *store.Instance) bool
 
+func isInitiator(caller auth.Caller, instance *store.Instance) bool {
+	return caller.UserID == instance.InitiatorID
+}
+
+func isOwner(caller auth.Caller, instance *store.Instance) bool {
+	return slices.Contains(caller.Groups, instance.OwnerGroup)
+}
+
 func (e *Engine) terminateInstance(
 	ctx context.Context, caller auth.Caller, remark Remark, kind store.EntryKind, isAllowed permission, forbiddenDetail string,
 ) error {

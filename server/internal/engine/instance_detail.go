@@ -1,7 +1,6 @@
 package engine
 
 import (
-	"cmp"
 	"context"
 	"slices"
 	"time"
@@ -127,7 +126,7 @@ func buildFullDetail(q *store.Queries, caller auth.Caller, viewer store.Viewer, 
 		Instance:      describeInstance(version, row, values, stepTasks, users),
 		Fields:        filterFields(version, func(field *workflow.Field) bool { return field.CanView(caller.Groups) }),
 		Values:        values,
-		People:        directory(users).listPeople(personIDs),
+		People:        userIndex(users).listPeople(personIDs),
 		Attachments:   filterAttachments(version, values, attachments),
 		OpenTasks:     describeOpenTasks(stepTasks, users),
 		Approvals:     listApprovals(version, stepTasks, users),
@@ -171,14 +170,14 @@ func buildReportDetail(q *store.Queries, caller auth.Caller, source instanceSour
 	instance := describeInstance(version, source.row, values, nil, users)
 	instance.Title = version.FormatTitle(values)
 	instance.History = summarizeHistory(version, source.entries)
-	return InstanceDetail{Instance: instance, Fields: fields, Values: values, People: directory(users).listPeople(personIDs)}, err
+	return InstanceDetail{Instance: instance, Fields: fields, Values: values, People: userIndex(users).listPeople(personIDs)}, err
 }
 
 func filterFields(version *Version, isIncluded func(*workflow.Field) bool) []*workflow.Field {
 	return slices.DeleteFunc(slices.Clone(version.Fields), func(field *workflow.Field) bool { return !isIncluded(field) })
 }
 
-func describeOpenTasks(stepTasks []*store.ViewedTask, users directory) []OpenTask {
+func describeOpenTasks(stepTasks []*store.ViewedTask, users userIndex) []OpenTask {
 	var openTasks []OpenTask
 	for _, task := range stepTasks {
 		if task.IsOpen() {
@@ -191,39 +190,10 @@ func describeOpenTasks(stepTasks []*store.ViewedTask, users directory) []OpenTas
 	return openTasks
 }
 
-func describeComments(rows []store.Comment, users directory) []Comment {
+func describeComments(rows []store.Comment, users userIndex) []Comment {
 	comments := make([]Comment, len(rows))
 	for index, row := range rows {
 		comments[index] = Comment{ID: row.ClientID, Author: users.getPerson(row.AuthorID), Text: row.Text, CreatedAt: row.CreatedAt}
 	}
 	return comments
-}
-
-// CheckAttachmentAccess returns a not_found problem unless caller may download
-// attachment: as its uploader before it is submitted, and afterwards as someone
-// who sees its instance in full and may view its field.
-func (e *Engine) CheckAttachmentAccess(ctx context.Context, caller auth.Caller, attachment store.Attachment) error {
-	if attachment.InstanceID == nil {
-		if attachment.UploaderID != caller.UserID {
-			return errAttachmentNotFound
-		}
-		return nil
-	}
-	q := e.options.Store.Read(ctx)
-	canView, err := q.CanViewInstance(e.newViewer(caller), *attachment.InstanceID)
-	if err != nil || !canView {
-		return cmp.Or[error](err, errAttachmentNotFound)
-	}
-	if attachment.FieldKey == "" {
-		return nil
-	}
-	instance, err := q.GetInstance(*attachment.InstanceID)
-	if err != nil {
-		return err
-	}
-	version, err := e.getVersion(q, instance.VersionID)
-	if err != nil || !version.FindField(attachment.FieldKey).CanView(caller.Groups) {
-		return cmp.Or[error](err, errAttachmentNotFound)
-	}
-	return nil
 }

@@ -97,7 +97,7 @@ func (e *Engine) describeInstances(q *store.Queries, caller auth.Caller, viewer 
 
 // describeInstance fills everything but History.
 func describeInstance(
-	version *Version, row *store.Instance, visibleValues workflow.Values, stepTasks []*store.ViewedTask, users directory,
+	version *Version, row *store.Instance, visibleValues workflow.Values, stepTasks []*store.ViewedTask, users userIndex,
 ) Instance {
 	instance := Instance{
 		ID: row.ID, Version: version, Signature: row.Signature, Title: row.Title, Status: row.Status, StepName: row.StepName,

@@ -11,7 +11,8 @@ import (
 	"countersign/internal/store"
 )
 
-const defaultPageSize = 50
+// DefaultPageSize applies to a list request without a limit.
+const DefaultPageSize = 50
 
 var errInvalidCursor = problem.New(problem.CodeMalformedRequest, "The cursor is not valid. Load the list again from its start.")
 
@@ -28,7 +29,7 @@ type Page[Item any] struct {
 }
 
 func (r PageRequest) getLimit() int {
-	return cmp.Or(r.Limit, defaultPageSize)
+	return cmp.Or(r.Limit, DefaultPageSize)
 }
 
 // cutPage returns the first page of items. A further item shows that another page follows.

@@ -19,8 +19,8 @@ type Reconciliation struct {
 	Waiting    []WaitingTask
 }
 
-// ReconcileTasks brings open tasks in line with changed users and groups: a task
-// that nobody holds any more goes to its owner group. Call it last in the write
+// ReconcileTasks updates open tasks after a change to users or groups: a task
+// without an eligible user moves to its owner group. Call it last in the write
 // that makes the change.
 func (e *Engine) ReconcileTasks(q *store.Queries) (Reconciliation, error) {
 	var result Reconciliation

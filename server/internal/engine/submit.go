@@ -187,10 +187,6 @@ func (tx *transaction) acceptAnswer(submission Submission, confirmedBy string) (
 	if path.RequiresReauth && confirmedBy == "" {
 		return nil, errReauthRequired
 	}
-	changes, err := encodeJSON(applied.Changes)
-	if err != nil {
-		return nil, err
-	}
 
 	hasChangedCodes := !slices.Equal(tx.version.ListScannedValues(tx.values), tx.version.ListScannedValues(applied.Values))
 	tx.values = applied.Values
@@ -198,7 +194,7 @@ func (tx *transaction) acceptAnswer(submission Submission, confirmedBy string) (
 		step: step, path: path, attachmentLinks: attachmentLinks, hasChangedCodes: hasChangedCodes,
 		entry: store.HistoryEntry{
 			StepID: step.ID, PathID: path.ID, ConfirmedBy: confirmedBy,
-			Comment: strings.TrimSpace(submission.Comment), Changes: changes,
+			Comment: strings.TrimSpace(submission.Comment), Changes: string(workflow.EncodeJSON(applied.Changes)),
 		},
 	}, nil
 }
@@ -216,16 +212,4 @@ func (tx *transaction) newValidationError(fieldErrors map[string]string) *proble
 		}
 	}
 	return problem.NewValidation(detail, fieldErrors)
-}
-
-// encodeJSON leaves <, > and & unescaped, so a stored value keeps the canonical
-// bytes by which the next submission is compared with it.
-func encodeJSON(value any) (string, error) {
-	var builder strings.Builder
-	encoder := json.NewEncoder(&builder)
-	encoder.SetEscapeHTML(false)
-	if err := encoder.Encode(value); err != nil {
-		return "", fmt.Errorf("encode %T as JSON: %w", value, err)
-	}
-	return strings.TrimSuffix(builder.String(), "\n"), nil
 }

@@ -2,7 +2,6 @@ package engine
 
 import (
 	"context"
-	"slices"
 	"strings"
 
 	"countersign/internal/auth"
@@ -80,7 +79,7 @@ func (e *Engine) ReassignTask(ctx context.Context, caller auth.Caller, instanceI
 		}
 		task := tx.findOpenTask(transfer.TaskID)
 		if task == nil {
-			return tx.explainMissingTask(transfer.TaskID)
+			return tx.getMissingTaskError(transfer.TaskID)
 		}
 		if err := checkComment("reason", transfer.Comment, true); err != nil {
 			return err
@@ -88,18 +87,6 @@ func (e *Engine) ReassignTask(ctx context.Context, caller auth.Caller, instanceI
 		return tx.transferToUser(&task.Task, transfer, store.EntryReassigned)
 	})
 	return err
-}
-
-// explainMissingTask returns the refusal for a task that is not among the instance's open tasks.
-func (tx *transaction) explainMissingTask(taskID string) error {
-	task, err := tx.q.GetTask(tx.getViewer(), taskID)
-	if err != nil {
-		return store.ReplaceNotFound(err, errTaskNotFound)
-	}
-	if task.InstanceID != tx.instance.ID {
-		return errTaskNotFound
-	}
-	return newTaskClosedError(tx.q, &task.Task)
 }
 
 func (tx *transaction) transferToUser(task *store.Task, transfer Transfer, kind store.EntryKind) error {
@@ -135,47 +122,4 @@ func (tx *transaction) checkRequiredFieldAccess(task *store.Task, userID string)
 		return newFieldError("userId", "This person is not allowed to fill in “"+field.Label+"”")
 	}
 	return nil
-}
-
-func isInitiator(caller auth.Caller, instance *store.Instance) bool {
-	return caller.UserID == instance.InitiatorID
-}
-
-func isOwner(caller auth.Caller, instance *store.Instance) bool {
-	return slices.Contains(caller.Groups, instance.OwnerGroup)
-}
-
-// getOpenTask returns an open task that viewer may answer, or the reason why there is none.
-func getOpenTask(q *store.Queries, viewer store.Viewer, taskID string) (store.ViewedTask, error) {
-	task, err := q.GetTask(viewer, taskID)
-	switch {
-	case err != nil:
-		return store.ViewedTask{}, store.ReplaceNotFound(err, errTaskNotFound)
-	case !task.IsAccessible && task.ClosedByID != viewer.UserID && task.Assignee.GetUserID() != viewer.UserID:
-		return store.ViewedTask{}, errTaskNotFound
-	case !task.IsOpen():
-		return store.ViewedTask{}, newTaskClosedError(q, &task.Task)
-	}
-	return task, nil
-}
-
-func newTaskClosedError(q *store.Queries, task *store.Task) error {
-	closer, err := q.GetUser(task.ClosedByID)
-	if err != nil {
-		return err
-	}
-	verb := "completed"
-	if task.PathID == "" {
-		verb = "closed"
-	}
-	return problem.Newf(problem.CodeTaskClosed, "%s already %s this task on %s.",
-		closer.DisplayName, verb, task.ClosedAt.Format("2 Jan 2006 at 15:04 MST"))
-}
-
-func newTaskClaimedError(q *store.Queries, task *store.Task) error {
-	claimant, err := q.GetUser(task.ClaimedByID)
-	if err != nil {
-		return err
-	}
-	return problem.Newf(problem.CodeTaskClaimed, "%s has claimed this task. Ask them to release it.", claimant.DisplayName)
 }

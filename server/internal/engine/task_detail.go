@@ -58,7 +58,7 @@ func (e *Engine) addTaskDetails(q *store.Queries, caller auth.Caller, viewer sto
 
 	users, err := q.GetUserSummaries(userIDs)
 	for _, task := range tasks {
-		task.Detail.People = directory(users).listPeople(task.Detail.personIDs)
+		task.Detail.People = userIndex(users).listPeople(task.Detail.personIDs)
 		task.Detail.Approvals = listApprovals(task.Version, sources.stepTasks[task.InstanceID], users)
 	}
 	return tasks, err

@@ -54,7 +54,7 @@ func (e *Engine) newTransaction(q *store.Queries, actor auth.Caller) *transactio
 	return &transaction{engine: e, q: q, actor: actor, now: e.getNow()}
 }
 
-// publishChange only logs a failure: the write is committed, and clients catch up on their next sync.
+// publishChange only logs a failure: the write is committed, and clients read it at their next sync.
 func (e *Engine) publishChange(ctx context.Context, tx *transaction) {
 	userIDs, err := e.options.Store.Read(ctx).ListAudienceIDs(tx.instance, tx.affectedAssignees, tx.now)
 	if err != nil {

@@ -48,10 +48,8 @@ func (tx *transaction) recordPartialApproval(answer *answer) error {
 }
 
 // recordAnswer stores the new values with their history entry, scanned codes and attachments.
-func (tx *transaction) recordAnswer(answer *answer) (err error) {
-	if tx.instance.FieldValues, err = encodeJSON(tx.values); err != nil {
-		return err
-	}
+func (tx *transaction) recordAnswer(answer *answer) error {
+	tx.instance.FieldValues = string(workflow.EncodeJSON(tx.values))
 	tx.instance.Title = tx.version.FormatTitle(tx.values)
 	tx.instance.SearchText = store.FoldSearchText(tx.instance.Signature, tx.version.Name, tx.version.BuildSearchText(tx.values))
 	if err := tx.recordEntry(answer.entry); err != nil {

@@ -86,35 +86,35 @@ func describeEntry(version *Version, row store.HistoryEntry, groups []string) (E
 	return entry, nil
 }
 
-// directory holds the users that a response names, by id. One query fills it.
-type directory map[string]store.UserSummary
+// userIndex holds the users that a response names, by id. One query fills it.
+type userIndex map[string]store.UserSummary
 
-func (d directory) getPerson(userID string) Person {
-	return Person{ID: userID, DisplayName: d[userID].DisplayName}
+func (u userIndex) getPerson(userID string) Person {
+	return Person{ID: userID, DisplayName: u[userID].DisplayName}
 }
 
 // findPerson returns nil for the id "".
-func (d directory) findPerson(userID string) *Person {
+func (u userIndex) findPerson(userID string) *Person {
 	if userID == "" {
 		return nil
 	}
-	return new(d.getPerson(userID))
+	return new(u.getPerson(userID))
 }
 
-func (d directory) listPeople(userIDs []string) []Person {
+func (u userIndex) listPeople(userIDs []string) []Person {
 	var people []Person
 	for _, userID := range slices.Compact(slices.Sorted(slices.Values(userIDs))) {
-		people = append(people, d.getPerson(userID))
+		people = append(people, u.getPerson(userID))
 	}
 	return people
 }
 
 // getAssigneeName returns the name of a user or group.
-func (d directory) getAssigneeName(assignee store.Assignee) string {
+func (u userIndex) getAssigneeName(assignee store.Assignee) string {
 	if groupName := assignee.GetGroupDisplayName(); groupName != "" {
 		return groupName
 	}
-	return d[assignee.GetUserID()].DisplayName
+	return u[assignee.GetUserID()].DisplayName
 }
 
 // listTaskUserIDs returns the users that tasks name.
@@ -142,7 +142,7 @@ func listPersonIDs(version *Version, values workflow.Values, entries ...Entry) [
 }
 
 // listApprovals returns who has answered the current step, if it is parallel.
-func listApprovals(version *Version, stepTasks []*store.ViewedTask, users directory) []Approval {
+func listApprovals(version *Version, stepTasks []*store.ViewedTask, users userIndex) []Approval {
 	var approvals []Approval
 	for _, task := range stepTasks {
 		if !task.IsParallel {

@@ -45,16 +45,15 @@ func (h *handlers) ListSessions(ctx context.Context, request api.ListSessionsReq
 		return nil, err
 	}
 	sessions, nextCursor := splitPage(sessions, pageSize, func(session store.Session) string { return session.ID })
-	items := make([]api.DeviceSession, len(sessions))
-	for index, session := range sessions {
-		items[index] = api.DeviceSession{
+	items := mapItems(sessions, func(session store.Session) api.DeviceSession {
+		return api.DeviceSession{
 			ID:         session.ID,
 			DeviceName: session.DeviceName,
 			CreatedAt:  session.CreatedAt,
 			LastUsedAt: session.LastUsedAt,
 			IsCurrent:  session.ID == caller.SessionID,
 		}
-	}
+	})
 	return api.ListSessions200JSONResponse{Items: items, NextCursor: nextCursor}, nil
 }
 
@@ -75,9 +74,8 @@ func (h *handlers) ListPeople(ctx context.Context, request api.ListPeopleRequest
 		return nil, err
 	}
 	people, nextCursor := splitPage(people, pageSize, func(person store.User) string { return person.ID })
-	items := make([]api.Person, len(people))
-	for index, person := range people {
-		items[index] = api.Person{ID: person.ID, DisplayName: person.DisplayName, Email: &person.Email}
-	}
+	items := mapItems(people, func(person store.User) api.Person {
+		return api.Person{ID: person.ID, DisplayName: person.DisplayName, Email: &person.Email}
+	})
 	return api.ListPeople200JSONResponse{Items: items, NextCursor: nextCursor}, nil
 }

@@ -23,10 +23,7 @@ func (h *handlers) ListNotifications(ctx context.Context, request api.ListNotifi
 		return nil, err
 	}
 	rows, nextCursor := splitPage(rows, pageSize, func(row store.Notification) string { return row.ID })
-	items := make([]api.NotificationItem, len(rows))
-	for index, row := range rows {
-		items[index] = renderNotification(row)
-	}
+	items := mapItems(rows, renderNotification)
 	return api.ListNotifications200JSONResponse{Items: items, NextCursor: nextCursor, UnreadCount: unreadCount}, nil
 }
 

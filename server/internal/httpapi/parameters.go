@@ -3,10 +3,11 @@ package httpapi
 import (
 	"github.com/google/uuid"
 
+	"countersign/internal/engine"
 	"countersign/internal/problem"
 )
 
-const defaultPageSize = 50
+var errInvalidCursor = problem.New(problem.CodeMalformedRequest, "Invalid parameter cursor: use the nextCursor of the previous page.")
 
 // getValue returns the value of an optional parameter, or the zero value if it is absent.
 func getValue[T any](pointer *T) T {
@@ -29,7 +30,7 @@ func omitZero[T comparable](value T) *T {
 // getPageSize returns the limit parameter of a list, or its default.
 func getPageSize(limit *int) int {
 	if limit == nil {
-		return defaultPageSize
+		return engine.DefaultPageSize
 	}
 	return *limit
 }
@@ -37,7 +38,7 @@ func getPageSize(limit *int) int {
 // parseIDCursor returns the row id that cursor holds, or "" if it is absent.
 func parseIDCursor(cursor *string) (string, error) {
 	if cursor != nil && uuid.Validate(*cursor) != nil {
-		return "", problem.New(problem.CodeMalformedRequest, "Invalid parameter cursor: use the nextCursor of the previous page.")
+		return "", errInvalidCursor
 	}
 	return getValue(cursor), nil
 }

@@ -10,8 +10,8 @@ import (
 	"strconv"
 	"time"
 
+	"countersign/internal/engine"
 	"countersign/internal/httpapi/api"
-	"countersign/internal/problem"
 	"countersign/internal/report"
 )
 
@@ -26,14 +26,13 @@ func (h *handlers) ListReports(ctx context.Context, request api.ListReportsReque
 	if cursor := request.Params.Cursor; cursor != nil {
 		index := slices.IndexFunc(views, func(view report.View) bool { return view.Report.ID == *cursor })
 		if index < 0 {
-			return nil, problem.New(problem.CodeMalformedRequest, "Invalid parameter cursor: use the nextCursor of the previous page.")
+			return nil, errInvalidCursor
 		}
 		views = views[index+1:]
 	}
 	views, nextCursor := splitPage(views, getPageSize(request.Params.Limit), func(view report.View) string { return view.Report.ID })
-	items := make([]api.ReportSummary, len(views))
-	for index, view := range views {
-		items[index] = api.ReportSummary{
+	items := mapItems(views, func(view report.View) api.ReportSummary {
+		return api.ReportSummary{
 			ID:              view.Report.ID,
 			Name:            view.Report.Name,
 			WorkflowName:    view.Definition.Name,
@@ -41,7 +40,7 @@ func (h *handlers) ListReports(ctx context.Context, request api.ListReportsReque
 			Icon:            omitZero(view.Definition.Icon),
 			HasChart:        view.HasChart(),
 		}
-	}
+	})
 	return api.ListReports200JSONResponse{Items: items, NextCursor: nextCursor}, nil
 }
 
@@ -51,26 +50,26 @@ func (h *handlers) GetReport(ctx context.Context, request api.GetReportRequestOb
 	if err != nil {
 		return nil, err
 	}
-	params := request.Params
-	filter, _, err := parseReportFilter(params.Status, params.StartedFrom, params.StartedTo, params.TimeZone)
+	parameters := request.Params
+	filter, _, err := parseReportFilter(parameters.Status, parameters.StartedFrom, parameters.StartedTo, parameters.TimeZone)
 	if err != nil {
 		return nil, err
 	}
 	query := report.PageQuery{
 		Filter: filter,
-		Order:  parseReportOrder(params.Sort, params.Direction),
-		Number: max(getValue(params.Page), 1),
-		Size:   cmp.Or(getValue(params.PageSize), defaultReportPageSize),
+		Order:  parseReportOrder(parameters.Sort, parameters.Direction),
+		Number: max(getValue(parameters.Page), 1),
+		Size:   cmp.Or(getValue(parameters.PageSize), defaultReportPageSize),
 	}
 	page, err := h.Reports.GetPage(ctx, view, query)
 	if err != nil {
 		return nil, err
 	}
-	rows, err := convertReportRows(view.Columns, page.Rows)
+	rows, err := renderReportRows(view.Columns, page.Rows)
 	if err != nil {
 		return nil, err
 	}
-	keys, details := convertReportColumns(view.Columns)
+	keys, details := renderReportColumns(view.Columns)
 	return api.GetReport200JSONResponse{
 		ID: view.Report.ID, Name: view.Report.Name, Columns: keys, ColumnDetails: details,
 		Rows: rows, Page: query.Number, PageSize: query.Size, TotalRows: page.TotalRowCount,
@@ -83,8 +82,8 @@ func (h *handlers) GetReportChart(ctx context.Context, request api.GetReportChar
 	if err != nil {
 		return nil, err
 	}
-	params := request.Params
-	filter, _, err := parseReportFilter(params.Status, params.StartedFrom, params.StartedTo, params.TimeZone)
+	parameters := request.Params
+	filter, _, err := parseReportFilter(parameters.Status, parameters.StartedFrom, parameters.StartedTo, parameters.TimeZone)
 	if err != nil {
 		return nil, err
 	}
@@ -92,10 +91,9 @@ func (h *handlers) GetReportChart(ctx context.Context, request api.GetReportChar
 	if err != nil {
 		return nil, err
 	}
-	groups := make([]api.ChartGroup, len(chart.Groups))
-	for index, group := range chart.Groups {
-		groups[index] = api.ChartGroup{Label: group.Label, Value: group.Value.InexactFloat64(), RowCount: group.RowCount}
-	}
+	groups := mapItems(chart.Groups, func(group report.Group) api.ChartGroup {
+		return api.ChartGroup{Label: group.Label, Value: group.Value.InexactFloat64(), RowCount: group.RowCount}
+	})
 	return api.GetReportChart200JSONResponse{
 		GroupLabel:    chart.GroupColumn.Label,
 		ValueLabel:    chart.ValueColumn.Label,
@@ -113,21 +111,21 @@ func (h *handlers) ExportReport(ctx context.Context, request api.ExportReportReq
 	if err != nil {
 		return nil, err
 	}
-	params := request.Params
-	filter, timeZone, err := parseReportFilter(params.Status, params.StartedFrom, params.StartedTo, params.TimeZone)
+	parameters := request.Params
+	filter, timeZone, err := parseReportFilter(parameters.Status, parameters.StartedFrom, parameters.StartedTo, parameters.TimeZone)
 	if err != nil {
 		return nil, err
 	}
 	file, err := h.Reports.Export(ctx, view, report.ExportQuery{
 		Filter:   filter,
-		Order:    parseReportOrder(params.Sort, params.Direction),
-		Format:   report.Format(params.Format),
+		Order:    parseReportOrder(parameters.Sort, parameters.Direction),
+		Format:   report.Format(parameters.Format),
 		TimeZone: timeZone,
 	})
 	if err != nil {
 		return nil, err
 	}
-	fileName := view.Report.ID + "." + string(params.Format)
+	fileName := view.Report.ID + "." + string(parameters.Format)
 	ginContext.Header("Content-Disposition", mime.FormatMediaType("attachment", map[string]string{"filename": fileName}))
 	// The generated response closes Body.
 	return api.ExportReport200AsteriskResponse{Body: file, ContentType: file.ContentType, ContentLength: file.SizeBytes}, nil
@@ -140,10 +138,10 @@ func parseReportFilter(status *api.InstanceStatus, firstDay, lastDay *api.Starte
 	}
 	filter := report.Filter{Status: string(getValue(status))}
 	if firstDay != nil {
-		filter.StartedFrom = time.Date(firstDay.Year(), firstDay.Month(), firstDay.Day(), 0, 0, 0, 0, timeZone)
+		filter.StartedFrom = engine.GetDayStart(firstDay.Time, 0, timeZone)
 	}
 	if lastDay != nil {
-		filter.StartedBefore = time.Date(lastDay.Year(), lastDay.Month(), lastDay.Day()+1, 0, 0, 0, 0, timeZone)
+		filter.StartedBefore = engine.GetDayStart(lastDay.Time, 1, timeZone)
 	}
 	return filter, timeZone, nil
 }
@@ -152,7 +150,7 @@ func parseReportOrder[Direction ~string](columnKey *string, direction *Direction
 	return report.Order{ColumnKey: getValue(columnKey), IsDescending: getValue(direction) != "asc"}
 }
 
-func convertReportColumns(columns []report.Column) (keys []string, details []api.ReportColumn) {
+func renderReportColumns(columns []report.Column) (keys []string, details []api.ReportColumn) {
 	keys, details = make([]string, len(columns)), make([]api.ReportColumn, len(columns))
 	for index, column := range columns {
 		keys[index] = column.Key
@@ -168,7 +166,7 @@ func convertReportColumns(columns []report.Column) (keys []string, details []api
 	return keys, details
 }
 
-func convertReportRows(columns []report.Column, rows []report.Row) ([]api.FieldValues, error) {
+func renderReportRows(columns []report.Column, rows []report.Row) ([]api.FieldValues, error) {
 	converted := make([]api.FieldValues, len(rows))
 	for rowIndex, row := range rows {
 		values := api.FieldValues{"instanceId": json.RawMessage(strconv.Quote(row.InstanceID))}

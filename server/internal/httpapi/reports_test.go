@@ -170,6 +170,17 @@ func TestReportFiltersByDayInTheGivenTimeZone(t *testing.T) {
 	assert.Empty(t, f.listSubjects("startedTo=2027-02-28"))
 }
 
+func TestReportFiltersByADayThatStartsAfterMidnight(t *testing.T) {
+	f := newReportFixture(t)
+	// On 14 March daylight saving time in Havana skips from 00:00 to 01:00. This is 23:30 on 13 March there.
+	f.AdvanceClock(time.Date(2027, time.March, 14, 4, 30, 0, 0, time.UTC).Sub(apitest.StartTime))
+	f.initiator, f.manager = f.initiator.NewSession(), f.manager.NewSession()
+	f.startInstances(`{"subject":"a"}`)
+
+	assert.Len(t, f.listSubjects("startedTo=2027-03-13&timeZone=America/Havana"), 1)
+	assert.Empty(t, f.listSubjects("startedFrom=2027-03-14&timeZone=America/Havana"))
+}
+
 func TestReportOmitsARestrictedColumn(t *testing.T) {
 	f := newReportFixture(t)
 	f.startInstances(`{"margin":4711.5}`)

@@ -25,7 +25,7 @@ func (h *handlers) ExchangeCode(ctx context.Context, request api.ExchangeCodeReq
 		failure := newOAuthFailure(api.OAuthErrorErrorInvalidGrant, "The code is expired or used, or code_verifier or redirect_uri does not match it.")
 		return api.ExchangeCode400JSONResponse{OAuthFailureJSONResponse: failure}, nil
 	}
-	return api.ExchangeCode200JSONResponse(toTokenGrant(tokens)), err
+	return api.ExchangeCode200JSONResponse(renderTokenGrant(tokens)), err
 }
 
 func (h *handlers) RefreshTokens(ctx context.Context, request api.RefreshTokensRequestObject) (api.RefreshTokensResponseObject, error) {
@@ -43,7 +43,7 @@ func (h *handlers) RefreshTokens(ctx context.Context, request api.RefreshTokensR
 		failure := newOAuthFailure(api.OAuthErrorErrorInvalidGrant, "The session has ended. Sign in again.")
 		return api.RefreshTokens400JSONResponse{OAuthFailureJSONResponse: failure}, nil
 	}
-	return api.RefreshTokens200JSONResponse(toTokenGrant(tokens)), err
+	return api.RefreshTokens200JSONResponse(renderTokenGrant(tokens)), err
 }
 
 func (h *handlers) Reauthenticate(ctx context.Context, request api.ReauthenticateRequestObject) (api.ReauthenticateResponseObject, error) {
@@ -85,7 +85,7 @@ func newOAuthFailure(code api.OAuthErrorError, description string) api.OAuthFail
 	return api.OAuthFailureJSONResponse{Error: code, ErrorDescription: description}
 }
 
-func toTokenGrant(tokens auth.Tokens) api.TokenGrant {
+func renderTokenGrant(tokens auth.Tokens) api.TokenGrant {
 	return api.TokenGrant{
 		AccessToken:     tokens.AccessToken,
 		TokenType:       "Bearer",

@@ -15,6 +15,7 @@ import (
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/gin-gonic/gin"
 
+	"countersign/internal/attachment"
 	"countersign/internal/problem"
 	"countersign/internal/store"
 )
@@ -23,7 +24,7 @@ const (
 	megabyte     = 1 << 20
 	maxBodyBytes = megabyte
 	// maxMultipartBytes is the attachment limit plus room for the other parts.
-	maxMultipartBytes = 20*megabyte + 64<<10
+	maxMultipartBytes = attachment.MaxSizeBytes + 64<<10
 )
 
 var (

@@ -10,7 +10,7 @@ import (
 const (
 	updateInterval = 2 * time.Second
 	// burstChangeCount is the number of changes in one interval above which the background update
-	// leaves the database to submissions.
+	// is skipped, so that it does not delay submissions.
 	burstChangeCount = 200
 )
 

@@ -51,8 +51,8 @@ func (s *Service) Export(ctx context.Context, view View, query ExportQuery) (Exp
 		return ExportFile{}, err
 	}
 	select {
-	case s.exportSlots <- struct{}{}:
-		defer func() { <-s.exportSlots }()
+	case s.exportSemaphore <- struct{}{}:
+		defer func() { <-s.exportSemaphore }()
 	case <-ctx.Done():
 		return ExportFile{}, ctx.Err()
 	}

@@ -2,8 +2,8 @@
 //
 // Sorting, counting and summing read report_entries and report_totals, which are derived from
 // instances. A database trigger queues each changed instance, and UpdateEntries applies the queue in
-// the background and before every read. Results are therefore current, and a submission pays for one
-// appended row.
+// the background and before every read. Results are therefore current, and a submission appends only
+// one row.
 package report
 
 import (
@@ -27,13 +27,13 @@ type Service struct {
 	store  *store.Store
 	engine *engine.Engine
 
-	updateMutex sync.Mutex
-	exportSlots chan struct{}
+	updateMutex     sync.Mutex
+	exportSemaphore chan struct{}
 }
 
 // NewService returns a Service that reads the definitions of workflowEngine.
 func NewService(database *store.Store, workflowEngine *engine.Engine) *Service {
-	return &Service{store: database, engine: workflowEngine, exportSlots: make(chan struct{}, maxConcurrentExports)}
+	return &Service{store: database, engine: workflowEngine, exportSemaphore: make(chan struct{}, maxConcurrentExports)}
 }
 
 // View is a report as one user may see it.

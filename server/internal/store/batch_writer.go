@@ -89,7 +89,7 @@ func (w *batchWriter) commitBatch(first *writeRequest) {
 		return nil
 	})
 	for _, request := range batch {
-		// A refusal may rest on an earlier write of the failed batch, so it is replaced too.
+		// request.err may depend on an earlier write of the failed batch, so it is replaced too.
 		if err != nil {
 			request.err = fmt.Errorf("commit write transaction: %w", err)
 		}

@@ -3,7 +3,6 @@ package store
 import (
 	"time"
 
-	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 )
 
@@ -57,11 +56,4 @@ func (q *Queries) CreateDefinitionVersion(version *DefinitionVersion) error {
 // SetDefinitionRetired retires or restores a definition, or returns ErrNotFound.
 func (q *Queries) SetDefinitionRetired(id string, isRetired bool) error {
 	return requireAffectedRow(q.db.Exec("UPDATE definitions SET is_retired = ? WHERE id = ?", isRetired, id))
-}
-
-func requireAffectedRow(result *gorm.DB) error {
-	if result.Error == nil && result.RowsAffected == 0 {
-		return ErrNotFound
-	}
-	return result.Error
 }

@@ -63,11 +63,3 @@ func (q *Queries) CreateNotifications(notifications []Notification) error {
 func (q *Queries) CreateInstanceEvent(event *InstanceEvent) error {
 	return q.db.Create(event).Error
 }
-
-// createRows inserts rows in batches. GORM refuses an empty slice.
-func createRows[Row any](q *Queries, rows []Row) error {
-	if len(rows) == 0 {
-		return nil
-	}
-	return q.db.Create(&rows).Error
-}

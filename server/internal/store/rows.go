@@ -12,7 +12,7 @@ import (
 const textParameter = "CAST(? AS TEXT)"
 
 // scanRows appends the rows of query to results. listTargets returns the address of each selected
-// column. The most frequent queries use it, because GORM's Scan costs more than they do.
+// column. The most frequent queries use it, because GORM's Scan takes longer than their SQL.
 func scanRows[Row any](query *gorm.DB, results []Row, listTargets func(*Row) []any) (_ []Row, err error) {
 	var rows *sql.Rows
 	if rows, err = query.Rows(); err != nil {
@@ -28,4 +28,20 @@ func scanRows[Row any](query *gorm.DB, results []Row, listTargets func(*Row) []a
 		results = append(results, row)
 	}
 	return results, rows.Err()
+}
+
+// createRows inserts rows in batches. GORM refuses an empty slice.
+func createRows[Row any](q *Queries, rows []Row) error {
+	if len(rows) == 0 {
+		return nil
+	}
+	return q.db.Create(&rows).Error
+}
+
+// requireAffectedRow returns ErrNotFound if the statement of result matched no row.
+func requireAffectedRow(result *gorm.DB) error {
+	if result.Error == nil && result.RowsAffected == 0 {
+		return ErrNotFound
+	}
+	return result.Error
 }

@@ -18,7 +18,7 @@ func (q *Queries) GetAttachment(id string) (Attachment, error) {
 	return attachment, err
 }
 
-// HasAttachmentWithStorageName scans the table; only the clean-up after a crash calls it.
+// HasAttachmentWithStorageName scans the table; only the cleanup after a crash calls it.
 func (q *Queries) HasAttachmentWithStorageName(storageName string) (bool, error) {
 	var rowCount int64
 	err := q.db.Model(&Attachment{}).Where("storage_name = ?", storageName).Count(&rowCount).Error

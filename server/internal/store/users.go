@@ -51,10 +51,10 @@ func (q *Queries) SetUserGroups(userID string, groups []string) error {
 
 // ReplaceMemberships replaces all memberships of userIDs.
 func (q *Queries) ReplaceMemberships(userIDs []string, memberships []UserGroup) error {
-	if err := q.db.Exec("DELETE FROM user_groups WHERE user_id IN ?", userIDs).Error; err != nil || len(memberships) == 0 {
+	if err := q.db.Exec("DELETE FROM user_groups WHERE user_id IN ?", userIDs).Error; err != nil {
 		return err
 	}
-	return q.db.Create(&memberships).Error
+	return createRows(q, memberships)
 }
 
 // SetUserDisabled disables or enables a user.

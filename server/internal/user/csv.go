@@ -19,7 +19,7 @@ import (
 const (
 	maxListBytes = 50 << 20
 	maxLineBytes = 64 << 10
-	// maxErrorCount keeps the report of a wholly wrong file readable.
+	// maxErrorCount bounds the output for a file with many errors.
 	maxErrorCount = 50
 )
 

@@ -46,7 +46,7 @@ func TestApplyValuesRecordsChanges(t *testing.T) {
 			applied, fieldErrors := applyToClaim(t, test.stepID, test.group, test.submitted)
 
 			require.Empty(t, fieldErrors)
-			assert.JSONEq(t, test.expectedChanges, string(encodeJSON(applied.Changes)))
+			assert.JSONEq(t, test.expectedChanges, string(EncodeJSON(applied.Changes)))
 		})
 	}
 }

@@ -6,10 +6,10 @@ import (
 	"strings"
 )
 
-// maxReportedErrors bounds the output for a file that is wrong throughout.
+// maxReportedErrors bounds the output for a file with many errors.
 const maxReportedErrors = 50
 
-// DefinitionError is one fault in a definition file.
+// DefinitionError is one error in a definition file.
 type DefinitionError struct {
 	File  string
 	Line  int
@@ -18,7 +18,7 @@ type DefinitionError struct {
 
 func (e DefinitionError) Error() string { return fmt.Sprintf("%s:%d: %s", e.File, e.Line, e.Cause) }
 
-// DefinitionErrors lists the faults of one file in line order.
+// DefinitionErrors lists the errors of one file in line order.
 type DefinitionErrors []DefinitionError
 
 func (e DefinitionErrors) Error() string {

@@ -49,9 +49,9 @@ func TestFilterValuesAppliesViewGroups(t *testing.T) {
 func TestFilterFormValuesAddsOnlyWhatTheFormReads(t *testing.T) {
 	definition := parseFixture(t, "site-claim.yaml")
 	values := parseValues(t, storedClaim)
-	values["assetTag"] = encodeJSON("AS-000001")
+	values["assetTag"] = EncodeJSON("AS-000001")
 
 	result := definition.FilterFormValues(definition.FindStep("review"), []string{"managers"}, values)
 
-	assert.JSONEq(t, `{"subject":"Fuel","isShared":true,"colleague":"u1","items":[{"price":2}],"total":2}`, string(encodeJSON(result)))
+	assert.JSONEq(t, `{"subject":"Fuel","isShared":true,"colleague":"u1","items":[{"price":2}],"total":2}`, string(EncodeJSON(result)))
 }

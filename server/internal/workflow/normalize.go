@@ -103,7 +103,7 @@ func normalizeString(value json.RawMessage, typeMessage string, check func(strin
 	if message := check(text); message != "" {
 		return nil, message
 	}
-	return encodeJSON(text), ""
+	return EncodeJSON(text), ""
 }
 
 func (f *Field) checkText(text string) string {
@@ -213,7 +213,7 @@ func normalizeBoolean(value json.RawMessage) (json.RawMessage, string) {
 	if json.Unmarshal(value, &isTrue) != nil {
 		return nil, messageInvalidBoolean
 	}
-	return encodeJSON(isTrue), ""
+	return EncodeJSON(isTrue), ""
 }
 
 func normalizeLocation(value json.RawMessage) (json.RawMessage, string) {
@@ -227,7 +227,7 @@ func normalizeLocation(value json.RawMessage) (json.RawMessage, string) {
 	if math.Abs(location.Lat) > 90 || math.Abs(location.Lon) > 180 || location.AccuracyM < 0 || !isValidTime {
 		return nil, messageInvalidLocation
 	}
-	return encodeJSON(location), ""
+	return EncodeJSON(location), ""
 }
 
 func normalizeAttachments(value json.RawMessage) (json.RawMessage, string) {
@@ -243,5 +243,5 @@ func normalizeAttachments(value json.RawMessage) (json.RawMessage, string) {
 			return nil, messageInvalidAttachment
 		}
 	}
-	return encodeJSON(ids), ""
+	return EncodeJSON(ids), ""
 }

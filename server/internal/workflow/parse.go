@@ -35,7 +35,7 @@ func Parse(fileName string, source []byte) (*Definition, error) {
 	if collector.hasErrors() {
 		return nil, collector.sortErrors()
 	}
-	hash := sha256.Sum256(encodeJSON(definition))
+	hash := sha256.Sum256(EncodeJSON(definition))
 	definition.fingerprint = hex.EncodeToString(hash[:])
 	return definition, nil
 }

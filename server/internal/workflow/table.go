@@ -36,7 +36,7 @@ func (f *Field) normalizeTable(value json.RawMessage) (json.RawMessage, FieldErr
 			}
 		}
 	}
-	return encodeJSON(rows), fieldErrors
+	return EncodeJSON(rows), fieldErrors
 }
 
 func (f *Field) normalizeCell(row Values) (json.RawMessage, string) {

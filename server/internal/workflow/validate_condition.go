@@ -43,7 +43,7 @@ func (v validator) validateComparison(condition *Condition) {
 		if node != nil {
 			var isEmptyExpected bool
 			decoder{v.errorCollector}.bindBoolean(&isEmptyExpected)("value of isEmpty", node)
-			condition.Value = encodeJSON(isEmptyExpected)
+			condition.Value = EncodeJSON(isEmptyExpected)
 		}
 	case node == nil:
 		v.addError(condition.position.line, "missing key \"value\" in %s", referrer)
@@ -52,7 +52,7 @@ func (v validator) validateComparison(condition *Condition) {
 		bindList(decoder{v.errorCollector}, &candidates, func(item *yaml.Node) json.RawMessage {
 			return v.convertOperand(field, item)
 		})("value of operator in", node)
-		condition.Value = encodeJSON(candidates)
+		condition.Value = EncodeJSON(candidates)
 	default:
 		condition.Value = v.convertOperand(field, node)
 	}
@@ -75,14 +75,14 @@ func (v validator) convertOperand(field *Field, node *yaml.Node) json.RawMessage
 	if !ok {
 		return nil
 	}
-	value, isValid, expectation := encodeJSON(text), true, ""
+	value, isValid, expectation := EncodeJSON(text), true, ""
 	switch field.Type {
 	case FieldNumber:
 		number, message := parseNumber(text)
 		value, isValid, expectation = json.RawMessage(number.String()), message == "", "a number of at most 15 digits"
 	case FieldBoolean:
 		isTrue, isBoolean := parseBoolean(text)
-		value, isValid, expectation = encodeJSON(isTrue), isBoolean, "true or false"
+		value, isValid, expectation = EncodeJSON(isTrue), isBoolean, "true or false"
 	case FieldDate:
 		isValid, expectation = checkDate(text) == "", "a date such as 2027-03-01"
 	case FieldChoice:

@@ -21,8 +21,9 @@ type Location struct {
 	CapturedAt time.Time `json:"capturedAt"`
 }
 
-// encodeJSON marshals a value whose type cannot fail to marshal.
-func encodeJSON(value any) json.RawMessage {
+// EncodeJSON marshals a value whose type cannot fail to marshal. It leaves <, > and & unescaped,
+// so a stored value keeps the canonical bytes by which the next submission is compared with it.
+func EncodeJSON(value any) json.RawMessage {
 	var buffer bytes.Buffer
 	encoder := json.NewEncoder(&buffer)
 	encoder.SetEscapeHTML(false)

@@ -61,7 +61,7 @@ func labelFields(fields []vectorField) []vectorField {
 		labelled[index] = maps.Clone(field)
 		labelled[index]["label"] = field["key"]
 		if columns, ok := field["columns"]; ok {
-			labelled[index]["columns"] = encodeJSON(labelFields(DecodeValue[[]vectorField](columns)))
+			labelled[index]["columns"] = EncodeJSON(labelFields(DecodeValue[[]vectorField](columns)))
 		}
 	}
 	return labelled
@@ -83,7 +83,7 @@ func buildVectorDefinition(t *testing.T, fields []vectorField) *Definition {
 	return parseSource(t, fmt.Sprintf(`{
 		id: vectors, name: Vectors, signaturePrefix: V, startGroups: [staff], ownerGroup: staff, fields: %s,
 		steps: [{id: start, name: Start, fields: %s, paths: [{id: end, name: End, endStatus: Completed}]}]}`,
-		encodeJSON(fields), encodeJSON(modes)))
+		EncodeJSON(fields), EncodeJSON(modes)))
 }
 
 func applyStartValues(definition *Definition, values Values, requiresValidation bool) (Applied, FieldErrors) {
@@ -93,7 +93,7 @@ func applyStartValues(definition *Definition, values Values, requiresValidation 
 
 func TestValueVectors(t *testing.T) {
 	for _, vector := range readVectors(t).Values {
-		vector.Field["key"] = encodeJSON("value")
+		vector.Field["key"] = EncodeJSON("value")
 		definition := buildVectorDefinition(t, []vectorField{vector.Field})
 		for _, test := range vector.Cases {
 			_, fieldErrors := applyStartValues(definition, Values{"value": test.Value}, true)
@@ -118,7 +118,7 @@ func TestPatternVectors(t *testing.T) {
 func TestConditionVectors(t *testing.T) {
 	vectors := readVectors(t).Conditions
 	for _, vector := range vectors.Cases {
-		dependent := vectorField{"key": encodeJSON("dependent"), "type": encodeJSON("text"), "visibleWhen": vector.Condition}
+		dependent := vectorField{"key": EncodeJSON("dependent"), "type": EncodeJSON("text"), "visibleWhen": vector.Condition}
 		definition := buildVectorDefinition(t, append([]vectorField{dependent}, vectors.Fields...))
 		matchesValues := func(values Values) bool {
 			applied, fieldErrors := applyStartValues(definition, values, true)
@@ -145,7 +145,7 @@ func TestFormVectors(t *testing.T) {
 
 				assert.Equal(t, test.ExpectedErrors, fieldErrors)
 				if test.ExpectedValues != nil {
-					assert.JSONEq(t, string(test.ExpectedValues), string(encodeJSON(applied.Values)))
+					assert.JSONEq(t, string(test.ExpectedValues), string(EncodeJSON(applied.Values)))
 				}
 			})
 		}
