@@ -27,7 +27,7 @@ func (s *Service) updateBatch(ctx context.Context) (hasMore bool, err error) {
 	// Without the mutex, concurrent readers would each hold a connection while waiting for the lock.
 	s.updateMutex.Lock()
 	defer s.updateMutex.Unlock()
-	indexes, changedLayouts, err := s.loadLayouts(ctx)
+	_, changedLayouts, err := s.loadLayouts(ctx)
 	if err != nil {
 		return false, err
 	}
@@ -35,23 +35,34 @@ func (s *Service) updateBatch(ctx context.Context) (hasMore bool, err error) {
 	if err != nil || (lastChangeID == 0 && len(changedLayouts) == 0) {
 		return false, err
 	}
-	err = s.store.Write(ctx, func(queries *store.Queries) error {
-		if err := queries.LockReportEntries(); err != nil {
-			return err
-		}
-		for _, layout := range changedLayouts {
-			if err := queries.ReplaceReportLayout(layout); err != nil {
-				return err
-			}
-		}
-		instanceIDs, err := queries.DequeueReportChanges(updateBatchSize)
-		if err != nil || len(instanceIDs) == 0 {
-			return err
-		}
-		hasMore = len(instanceIDs) == updateBatchSize
-		return s.rebuildEntries(ctx, queries, instanceIDs, indexes)
+	err = s.store.Write(ctx, func(queries *store.Queries) (err error) {
+		hasMore, err = s.applyChanges(ctx, queries)
+		return err
 	})
 	return hasMore, err
+}
+
+// applyChanges stores the changed layouts and rebuilds the entries of one batch of queued instances.
+// It loads the layouts under the lock, because another replica may have queued the instances for a
+// newer definition while this one waited.
+func (s *Service) applyChanges(ctx context.Context, queries *store.Queries) (hasMore bool, err error) {
+	if err := queries.LockReportEntries(); err != nil {
+		return false, err
+	}
+	indexes, changedLayouts, err := s.loadLayouts(ctx)
+	if err != nil {
+		return false, err
+	}
+	for _, layout := range changedLayouts {
+		if err := queries.ReplaceReportLayout(layout); err != nil {
+			return false, err
+		}
+	}
+	instanceIDs, err := queries.DequeueReportChanges(updateBatchSize)
+	if err != nil || len(instanceIDs) == 0 {
+		return false, err
+	}
+	return len(instanceIDs) == updateBatchSize, s.rebuildEntries(ctx, queries, instanceIDs, indexes)
 }
 
 // loadLayouts returns the indexes of each current definition by its id, and the layouts that differ
@@ -70,17 +81,21 @@ func (s *Service) loadLayouts(ctx context.Context) (map[string][]entryIndex, []s
 	for _, current := range definitions {
 		definition := current.Definition
 		indexes[definition.ID] = listIndexes(definition)
-		var indexIDs []int64
-		for _, index := range indexes[definition.ID] {
-			indexIDs = append(indexIDs, index.id)
-		}
-		slices.Sort(indexIDs)
-		layout := store.ReportLayout{DefinitionID: definition.ID, IndexIDs: fmt.Sprint(indexIDs)}
+		layout := newLayout(definition.ID, indexes[definition.ID])
 		if !slices.Contains(storedLayouts, layout) {
 			changedLayouts = append(changedLayouts, layout)
 		}
 	}
 	return indexes, changedLayouts, nil
+}
+
+func newLayout(definitionID string, indexes []entryIndex) store.ReportLayout {
+	var indexIDs []int64
+	for _, index := range indexes {
+		indexIDs = append(indexIDs, index.id)
+	}
+	slices.Sort(indexIDs)
+	return store.ReportLayout{DefinitionID: definitionID, IndexIDs: fmt.Sprint(indexIDs)}
 }
 
 // rebuildEntries writes the difference between the stored and the expected entries of instances.

@@ -1,7 +1,9 @@
 package report
 
 import (
+	"bytes"
 	"context"
+	"errors"
 	"fmt"
 	"math/rand/v2"
 	"os"
@@ -15,14 +17,24 @@ import (
 	"countersign/internal/engine"
 	"countersign/internal/store"
 	"countersign/internal/store/storetest"
+	"countersign/internal/workflow"
 )
+
+func readPurchaseSource(t testing.TB) []byte {
+	source, err := os.ReadFile("../workflow/testdata/purchase-request.yaml")
+	require.NoError(t, err)
+	return source
+}
 
 // newPurchaseService returns a Service over rowCount purchase requests that are all still queued.
 func newPurchaseService(t testing.TB, rowCount int) *Service {
-	ctx, database := context.Background(), storetest.Open(t)
+	return newPurchaseServiceOnStore(t, storetest.Open(t), rowCount)
+}
+
+func newPurchaseServiceOnStore(t testing.TB, database *store.Store, rowCount int) *Service {
+	ctx := context.Background()
 	workflowEngine := engine.New(engine.Options{Store: database, Now: time.Now})
-	source, err := os.ReadFile("../workflow/testdata/purchase-request.yaml")
-	require.NoError(t, err)
+	source := readPurchaseSource(t)
 	versions, err := workflowEngine.ApplyDefinitions(ctx, []engine.DefinitionFile{{Name: "purchase-request.yaml", Source: source}})
 	require.NoError(t, err)
 
@@ -84,4 +96,34 @@ func TestReplicasIndexEachInstanceOnce(t *testing.T) {
 
 	require.NoError(t, replicas.Wait())
 	assert.Equal(t, rowCount, countPurchaseEntries(t, service))
+}
+
+func TestUpdateThatWaitsForAnotherReplicaUsesItsNewerDefinition(t *testing.T) {
+	const rowCount = updateBatchSize + 1
+	// An update reads the definitions, the layouts and the queue before it waits for the lock.
+	const queryCountBeforeLock = 3
+	options := storetest.NewOptions(t)
+	service := newPurchaseServiceOnStore(t, storetest.OpenWithOptions(t, options), rowCount)
+	_, err := service.updateBatch(t.Context()) // One change stays queued.
+	require.NoError(t, err)
+	source := bytes.Replace(readPurchaseSource(t), []byte("columns: [signature,"), []byte("columns: [initiator,"), 1)
+	definition, err := workflow.Parse("purchase-request.yaml", source)
+	require.NoError(t, err)
+	var update errgroup.Group
+
+	require.NoError(t, storetest.OpenWithOptions(t, options).Write(t.Context(), func(otherReplica *store.Queries) error {
+		lockErr := otherReplica.LockReportEntries()
+		expectedQueryCount := service.store.GetQueryCount() + queryCountBeforeLock
+		update.Go(func() error { return service.UpdateEntries(t.Context()) })
+		assert.Eventually(t, func() bool { return service.store.GetQueryCount() >= expectedQueryCount }, 10*time.Second, time.Millisecond)
+		return errors.Join(lockErr,
+			otherReplica.CreateDefinitionVersion(&store.DefinitionVersion{ID: store.NewID(), DefinitionID: definition.ID, Number: 2, Source: source}),
+			otherReplica.ReplaceReportLayout(newLayout(definition.ID, listIndexes(definition))),
+		)
+	}))
+
+	require.NoError(t, update.Wait())
+	entryCount, err := service.store.Read(t.Context()).CountReportRows(Filter{}.selectEntries(newSortIndex(definition, workflow.ColumnInitiator)))
+	require.NoError(t, err)
+	assert.Equal(t, rowCount, entryCount)
 }
