@@ -1,10 +1,11 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
 import moment from 'moment';
-import { type AccessibilityState, Dimensions, StyleSheet } from 'react-native';
+import { type AccessibilityState, Dimensions, RefreshControl, StyleSheet } from 'react-native';
 
 import type { FakeServices } from '../dev/fakes/createFakeServices';
 import { ApiUser, DEV_PASSWORD } from '../dev/testing/ApiUser';
+import { tokens } from '../src/theme';
 import { closeApp, fillInput, launchApp, openTab, pressButton } from './support/app';
 import { launchWithApprovals, MIRA } from './support/identity';
 
@@ -103,6 +104,27 @@ test('a refused notification permission leaves the toggle off and links to the s
 
   await waitFor(() => expect(getToggleState('Notifications').checked).toBe(false));
   expect(device.systemSettings.getOpenCount()).toBe(1);
+});
+
+test('a failed notification permission request shows an error', async () => {
+  const { device } = await launchWithApprovals([]);
+  await setToggle('Notifications', false);
+  jest.spyOn(device.push, 'requestPermission').mockRejectedValue(new Error('requestPermission failed'));
+
+  await setToggle('Notifications', true);
+
+  expect(await screen.findByText('Something went wrong. Please try again.')).toBeOnTheScreen();
+});
+
+test('the refresh indicator of Signed-in devices uses the theme’s colour', async () => {
+  await launchWithApprovals([]);
+  await openTab('Settings');
+
+  await pressButton(/^Signed-in devices/);
+  await screen.findByText('This device');
+
+  const refreshControl = screen.UNSAFE_getAllByType(RefreshControl).at(-1);
+  expect(refreshControl?.props.tintColor).toBe(tokens.light.textMuted);
 });
 
 test('signing out another device ends its access', async () => {

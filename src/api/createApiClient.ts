@@ -37,7 +37,7 @@ function retryReads(client: ApiClient): void {
   axiosRetry(client, {
     retries: READ_RETRY_COUNT,
     retryDelay: (retryCount) => exponentialDelay(retryCount),
-    // The outbox retries writes. A timed-out read has already used the user's time.
+    // The outbox retries writes. A read that timed out is not repeated, which bounds the wait.
     retryCondition: ({ config, code, response }) =>
       config?.method === 'get' && code !== 'ECONNABORTED' && (!response?.status || response.status >= 500),
   });

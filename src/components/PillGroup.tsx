@@ -13,17 +13,10 @@ interface PillGroupProps<Value extends string> {
   options: readonly PillOption<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
-  isDisabled?: boolean;
 }
 
 /** A single choice among a few options, as radio buttons that wrap onto further lines. */
-export function PillGroup<Value extends string>({
-  label,
-  options,
-  value,
-  onChange,
-  isDisabled = false,
-}: PillGroupProps<Value>) {
+export function PillGroup<Value extends string>({ label, options, value, onChange }: PillGroupProps<Value>) {
   return (
     <View role="radiogroup" aria-label={label} className="-my-1 flex-row flex-wrap gap-x-2">
       {options.map((option) => {
@@ -35,7 +28,6 @@ export function PillGroup<Value extends string>({
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
-            disabled={isDisabled}
             onPress={() => onChange(option.value)}
             className="min-h-touch max-w-full justify-center py-1 active:opacity-70"
           >

@@ -14,20 +14,14 @@ interface StepProgressProps {
   stepCount: number;
   filledCount: number;
   tone?: Tone;
-  label?: string;
 }
 
-export function StepProgress({
-  stepCount,
-  filledCount,
-  tone = 'primary',
-  label = `Step ${filledCount} of ${stepCount}`,
-}: StepProgressProps) {
+export function StepProgress({ stepCount, filledCount, tone = 'primary' }: StepProgressProps) {
   return (
     <View
       accessible
       role="progressbar"
-      aria-label={label}
+      aria-label={`Step ${filledCount} of ${stepCount}`}
       aria-valuemin={0}
       aria-valuemax={stepCount}
       aria-valuenow={filledCount}

@@ -28,7 +28,7 @@ async function readLocation(location: LocationService): Promise<LocationResult> 
     });
     return await Promise.race([readFix(location), timeout]);
   } catch {
-    // The device gave up on a fix by itself, which means the same to the user.
+    // A native error is reported as a timeout, which has the same remedy.
     return 'timeout';
   } finally {
     clearTimeout(timer);

@@ -13,7 +13,7 @@ type WorkItemReference = Omit<NotificationTarget, 'connectionId'>;
 
 /**
  * Returns a function that opens what a notification or link names. A task's form opens without
- * waiting for the server, and gives way to the Inbox if the server says that the task is gone.
+ * waiting for the server, and is replaced by the Inbox if the server refuses the task.
  */
 export function useOpenWorkItem(): (reference: WorkItemReference) => Promise<void> {
   const navigation = useNavigation();

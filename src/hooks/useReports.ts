@@ -1,9 +1,7 @@
-import moment from 'moment';
-
 import { useAccount } from '../../context/AccountContext';
 import { useServices } from '../../context/ServicesContext';
 import { getReport, getReportChart, getReportExportUrlPath, listReports } from '../api/reports/reports.api';
-import { getDeviceTimeZone } from '../lib/dates';
+import { formatIsoDay, getDeviceTimeZone } from '../lib/dates';
 import type { ReportFilter, ReportOrder } from '../lib/reportQuery';
 import { useCachedList } from './useCachedList';
 import { useCachedResource } from './useCachedResource';
@@ -48,7 +46,7 @@ export function useReportExport(report: { id: string; name: string }, query: Rep
         getReportExportUrlPath(report.id, { ...query, format, timeZone: getDeviceTimeZone() }),
         path,
       );
-      const fileName = `${report.name} ${moment().format(moment.HTML5_FMT.DATE)}.${format}`;
+      const fileName = `${report.name} ${formatIsoDay()}.${format}`;
       await sharing.shareFile({ path, fileName, mimeType: EXPORT_MIME_TYPES[format] });
     });
 

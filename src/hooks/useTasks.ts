@@ -46,7 +46,7 @@ export function useTaskList({
     [tasks, filter, searchText],
   );
 
-  // Online, the server may match more than the prefetch does, so no match is not yet an answer.
+  // Online, the server may match more than the prefetch does, so an empty local result is not final.
   if (!prefetchedPage || (!list.isOffline && prefetchedPage.items.length === 0)) return list;
   return {
     ...list,

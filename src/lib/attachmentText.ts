@@ -1,5 +1,7 @@
 import moment from 'moment';
 
+import type { Attachment } from '../api/api.types';
+
 const BYTES_PER_KB = 1024;
 const BYTES_PER_MB = 1024 * 1024;
 
@@ -12,6 +14,11 @@ export function formatFileSize(sizeBytes: number): string {
 /** "0:42", rounded down to the second. */
 export function formatAudioTime(durationMs: number): string {
   return moment.utc(durationMs).format('m:ss');
+}
+
+/** The duration of a voice note, or the size of any other file. */
+export function formatAttachmentExtent({ durationSec, sizeBytes }: Attachment): string {
+  return durationSec === undefined ? formatFileSize(sizeBytes) : formatAudioTime(durationSec * 1000);
 }
 
 /** "Photo 2027-03-01 09.38.12.jpg". A colon is not allowed in a Windows file name. */

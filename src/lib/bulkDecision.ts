@@ -1,5 +1,6 @@
 import type { Task, TaskDetail } from '../api/api.types';
 import { validateFormValues } from './fields';
+import { describeClaimConflict } from './taskClaims';
 
 /** One reauthentication token covers at most this many submissions. */
 export const MAX_BULK_TASK_COUNT = 50;
@@ -10,9 +11,8 @@ export function isAtSameStep(first: Task, second: Task): boolean {
 
 /** Returns why `task` cannot take the path `pathId` without input, in the user's words, or undefined. */
 export function findSkipReason(task: TaskDetail, pathId: string, userId: string): string | undefined {
-  if (task.claimedBy && ![userId, task.onBehalfOf?.id].includes(task.claimedBy.id)) {
-    return `${task.claimedBy.displayName} has claimed this task.`;
-  }
+  const claimConflict = describeClaimConflict(task, userId);
+  if (claimConflict) return claimConflict;
   const { fields, paths } = task.form;
   // Tasks at one step can belong to different versions of the workflow.
   const path = paths.find(({ id }) => id === pathId);

@@ -8,6 +8,11 @@ export function getDeviceTimeZone(): string {
   return Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
+/** "2027-01-29": the calendar day of `time` in the device's time zone. */
+export function formatIsoDay(time: DateInput = Date.now()): string {
+  return moment(time).format(moment.HTML5_FMT.DATE);
+}
+
 /** "09:12" */
 export function formatClockTime(time: DateInput): string {
   return moment(time).format('HH:mm');

@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-import { foldSearchText } from './foldSearchText';
+import { matchesSearch } from './foldSearchText';
 
 export type TaskFilter = 'all' | 'overdue' | 'dueToday';
 
@@ -25,8 +25,8 @@ export function filterOfflineTasks<Item extends SearchableTask>(
   { filter, query = '' }: { filter: TaskFilter; query?: string },
   now: number = Date.now(),
 ): Item[] {
-  const foldedQuery = foldSearchText(query.trim());
+  const searchText = query.trim();
   const matchesQuery = ({ title, workflowName, stepName, signature }: Item) =>
-    foldSearchText([title, workflowName, stepName, signature].join('\n')).includes(foldedQuery);
-  return tasks.filter((task) => matchesFilter(task, filter, now) && (!foldedQuery || matchesQuery(task)));
+    matchesSearch(searchText, [title, workflowName, stepName, signature]);
+  return tasks.filter((task) => matchesFilter(task, filter, now) && (!searchText || matchesQuery(task)));
 }

@@ -1,8 +1,8 @@
-import type { FieldValues, FormField, Path } from '../api/api.types';
+import type { FieldValues, FormField } from '../api/api.types';
 import {
   buildSubmissionValues,
   getTableRows,
-  isComputedField,
+  isEditableField,
   isEmptyValue,
   listOperandKeys,
   type FieldErrors,
@@ -11,17 +11,13 @@ import {
 /** The key of the comment in field errors. */
 export const COMMENT_KEY = '$comment';
 
-export function isEditableField(field: FormField): boolean {
-  return !field.readOnly && !isComputedField(field);
-}
-
 /** True for a field that is editable, or computed from one that is. */
 export function dependsOnInput(field: FormField, fields: readonly FormField[]): boolean {
   const operands = fields.filter(({ key }) => listOperandKeys(field).includes(key));
   return isEditableField(field) || operands.some((operand) => dependsOnInput(operand, fields));
 }
 
-/** Lays `enteredValues` over `storedValues`. Every editable field gets a value, null when empty. */
+/** Merges `enteredValues` into `storedValues`. Every editable field gets a value, null when empty. */
 export function mergeEnteredValues(
   fields: readonly FormField[],
   storedValues: FieldValues,
@@ -96,10 +92,4 @@ export function findFirstErrorKey(fields: readonly FormField[], errors: FieldErr
 /** The ids in an attachment field's value. */
 export function getAttachmentIds(value: unknown): string[] {
   return Array.isArray(value) ? value.filter((id) => typeof id === 'string') : [];
-}
-
-export const MAX_COMMENT_LENGTH = 4000;
-
-export function validateComment(comment: string, path: Path): string | undefined {
-  return path.requiresComment && comment.trim() === '' ? `Add a comment to choose “${path.name}”` : undefined;
 }

@@ -31,10 +31,10 @@ export function describeCurrentHolder(instance: InstanceDetail, now = Date.now()
   if (!assignee) return describeInstanceState(instance, now);
   const holderName =
     instance.assignees.length > 1 ? `${instance.assignees.length} people` : formatAssigneeName(assignee);
-  const holding = `With ${holderName} for ${formatElapsedTime(assignee.since, now)}`;
-  if (!assignee.dueAt) return holding;
+  const holderText = `With ${holderName} for ${formatElapsedTime(assignee.since, now)}`;
+  if (!assignee.dueAt) return holderText;
   const dueVerb = Date.parse(assignee.dueAt) < now ? 'was due' : 'due';
-  return `${holding} · ${dueVerb} ${formatRelativeDay(assignee.dueAt, now)}`;
+  return `${holderText} · ${dueVerb} ${formatRelativeDay(assignee.dueAt, now)}`;
 }
 
 /** The text that shares an instance. Its link opens the app for anyone who may see the instance. */

@@ -3,6 +3,7 @@ import { useCallback, useMemo } from 'react';
 import type { NotificationItem } from '../api/api.types';
 import { toApiError } from '../api/ApiError';
 import {
+  CardList,
   IconButton,
   LoadErrorState,
   ScreenFrame,
@@ -11,7 +12,6 @@ import {
   StackHeader,
   StateMessage,
 } from '../components';
-import { CardList } from '../components/CardList';
 import { NotificationCard } from '../components/notifications/NotificationCard';
 import { OfflineBanner } from '../components/sync/SyncBanners';
 import { type NotificationFeed, useNotificationFeed } from '../hooks/useNotifications';
@@ -62,12 +62,9 @@ export function NotificationsScreen({ navigation }: AppScreenProps<'Notification
   const rows = useMemo(() => insertDayHeadings(items), [items]);
 
   const openNotification = useCallback(
-    (notification: NotificationItem) => {
-      // Offline the notification stays unread, which does not keep it from opening.
-      if (!notification.isRead) markRead([notification.id]).catch(() => undefined);
-      void openWorkItem(notification);
-    },
-    [markRead, openWorkItem],
+    ({ id, isRead, taskId, instanceId }: NotificationItem) =>
+      void openWorkItem({ taskId, instanceId, notificationId: isRead ? undefined : id }),
+    [openWorkItem],
   );
 
   const renderRow = useCallback(

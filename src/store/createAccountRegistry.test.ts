@@ -186,6 +186,16 @@ describe('editing a connection', () => {
     await expect(signIn).rejects.toThrow('changed during its sign-in');
   });
 
+  it('does not report the expired session of the previous address', async () => {
+    harbor.revokeSessions();
+    await getProfile(account.client).catch(() => undefined);
+    await jest.advanceTimersByTimeAsync(0);
+
+    await editAddress(northfield.url);
+
+    expect(getConnection()?.hasSessionExpired).toBe(false);
+  });
+
   it('never sends the credentials to a new address', async () => {
     await editAddress(northfield.url);
     await device.restart();

@@ -172,8 +172,12 @@ export function createAccountRegistry(options: AccountRegistryOptions): AccountR
       runExclusively(async () => {
         if (address.serverUrl !== requireConnection(connectionId).serverUrl) {
           await signOut(connectionId);
-          const noUser = { userId: undefined, userDisplayName: undefined, userEmail: undefined };
-          updateConnection(connectionId, { ...noUser, biometricEnabled: false });
+          const clearedUserFields = { userId: undefined, userDisplayName: undefined, userEmail: undefined };
+          updateConnection(connectionId, {
+            ...clearedUserFields,
+            biometricEnabled: false,
+            hasSessionExpired: false,
+          });
         }
         updateConnection(connectionId, address);
       }),

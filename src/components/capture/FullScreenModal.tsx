@@ -11,7 +11,7 @@ interface FullScreenModalProps extends PropsWithChildren {
   onClose: () => void;
 }
 
-/** Covers the screen. It takes its turn with the sheets, and hides while the app is locked. */
+/** Covers the screen. It shares the SheetStack with the sheets, and unmounts while the app is locked. */
 export function FullScreenModal({ isVisible, label, onClose, children }: FullScreenModalProps) {
   const { isMounted, isOnTop, release } = useSheetPresentation(isVisible);
 

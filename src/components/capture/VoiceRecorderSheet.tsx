@@ -59,8 +59,10 @@ export function VoiceRecorderSheet({ isVisible, onClose, onKeep }: VoiceRecorder
     return lifecycle.onChange((next) => next === 'background' && void keepInterruptedRecording());
   }, [lifecycle, isVisible, hasAudio, isSaving]);
 
-  const followVisibility = useEffectEvent(() => (isVisible ? void startRecording() : resetRecorder()));
-  useEffect(() => followVisibility(), [isVisible]);
+  const syncRecorderWithVisibility = useEffectEvent(() =>
+    isVisible ? void startRecording() : resetRecorder(),
+  );
+  useEffect(() => syncRecorderWithVisibility(), [isVisible]);
 
   return (
     <>

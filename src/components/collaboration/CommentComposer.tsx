@@ -3,7 +3,7 @@ import { TextInput, View } from 'react-native';
 
 import { useAccount } from '../../../context/AccountContext';
 import type { InstanceDetail } from '../../api/api.types';
-import { validateNoteLength } from '../../lib/noteLength';
+import { validateNoteLength } from '../../lib/noteValidation';
 import { useAppTheme } from '../../theme';
 import { BottomActionBar, getInputBoxClass, IconButton, NoticeBanner } from '..';
 import { StorageFailureBanner } from '../sync/SyncBanners';

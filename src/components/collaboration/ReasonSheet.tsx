@@ -4,7 +4,7 @@ import { useAccount } from '../../../context/AccountContext';
 import { useServices } from '../../../context/ServicesContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { createId } from '../../lib/createId';
-import { validateNoteLength } from '../../lib/noteLength';
+import { validateNoteLength } from '../../lib/noteValidation';
 import { ConfirmSheet, LabeledInput } from '..';
 import { ActionErrorBanner } from '../identity/ActionErrorBanner';
 

@@ -3,10 +3,11 @@ import { View } from 'react-native';
 import { useServices } from '../../../context/ServicesContext';
 import type { Attachment } from '../../api/api.types';
 import { useDocumentFile } from '../../hooks/useDocumentFile';
+import { useOpenAttachment } from '../../hooks/useOpenAttachment';
 import { useVoicePlayback } from '../../hooks/useVoicePlayback';
 import { formatAudioTime } from '../../lib/attachmentText';
 import { AppText, IconButton, ListRow } from '..';
-import { ATTACHMENT_ICONS, useOpenAttachment } from '../values/AttachmentRows';
+import { ATTACHMENT_ICONS } from '../values/AttachmentRows';
 import { FractionBar } from '../FractionBar';
 
 interface VoiceNotePlayerProps {

@@ -2,7 +2,8 @@ import { memo } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { COMMENT_KEY, MAX_COMMENT_LENGTH } from '../../lib/formInput';
+import { COMMENT_KEY } from '../../lib/formInput';
+import { MAX_NOTE_LENGTH } from '../../lib/noteValidation';
 import { LabeledInput } from '..';
 import { useFormSession, type FormInput } from './FormSession';
 
@@ -22,7 +23,7 @@ export const CommentInput = memo(function CommentInput() {
         label="Comment"
         placeholder="Add a comment"
         multiline
-        maxLength={MAX_COMMENT_LENGTH}
+        maxLength={MAX_NOTE_LENGTH}
         value={field.value}
         onChangeText={changeComment}
         error={fieldState.error?.message}

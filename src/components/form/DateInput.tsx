@@ -1,9 +1,8 @@
-import moment from 'moment';
 import { useContext, useState } from 'react';
 import { View } from 'react-native';
 
 import { useServices } from '../../../context/ServicesContext';
-import { formatCalendarDate } from '../../lib/dates';
+import { formatCalendarDate, formatIsoDay } from '../../lib/dates';
 import { useAppTheme } from '../../theme';
 import { AppButton, LabeledControl, ModalSheet, SheetsHiddenContext } from '..';
 import { PickerBox } from './PickerBox';
@@ -28,7 +27,7 @@ export function DateInput({ value, onChange, onClear, ...captions }: DateInputPr
   const isDialog = datePicker.presentation === 'dialog';
 
   function openPicker() {
-    setSelectedDay(value || moment().format(moment.HTML5_FMT.DATE));
+    setSelectedDay(value || formatIsoDay());
     setIsOpen(true);
   }
 

@@ -2,8 +2,8 @@ import { useFormContext, useWatch } from 'react-hook-form';
 
 import type { FormField } from '../../api/api.types';
 import { useDraftAttachments } from '../../hooks/useDrafts';
-import { evaluateForm } from '../../lib/fields';
-import { dependsOnInput, isEditableField } from '../../lib/formInput';
+import { evaluateForm, isEditableField } from '../../lib/fields';
+import { dependsOnInput } from '../../lib/formInput';
 import { RowGroup, SectionHeading, ValueRow } from '..';
 import { AttachmentRows } from '../values/AttachmentRows';
 import { FieldValueRows } from '../values/FieldValueRows';

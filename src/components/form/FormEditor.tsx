@@ -34,9 +34,9 @@ export function FormEditor(props: FormEditorProps) {
   }, []);
   const isCapturing = captureCount > 0;
   // A change from the server would unmount the camera or the recorder, so it waits for the capture.
-  const [heldProps, setHeldProps] = useState<FormEditorProps>();
-  if (isCapturing !== (heldProps !== undefined)) setHeldProps(isCapturing ? props : undefined);
-  const { subject, blockingMessage } = heldProps ?? props;
+  const [frozenProps, setFrozenProps] = useState<FormEditorProps>();
+  if (isCapturing !== (frozenProps !== undefined)) setFrozenProps(isCapturing ? props : undefined);
+  const { subject, blockingMessage } = frozenProps ?? props;
 
   const { draftId, form, storedValues } = subject;
   // The state is built again when the server's form or values change, or the draft is discarded.

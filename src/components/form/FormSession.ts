@@ -53,7 +53,7 @@ export function useFormSession(): FormSession {
 
 /**
  * While `isPending`, the form offers no path and ignores changes from the server, so that a photo,
- * recording, file or location that is on its way into the draft is not lost.
+ * recording, file or location that is still being added to the draft is not lost.
  */
 export function usePendingCapture(isPending: boolean): void {
   const { beginCapture } = useFormSession();

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { PendingSubmission } from '../../store/work/work.types';
 import { NoticeBanner } from '..';
 
-/** Says where the form's submission stands, in place of or above the path buttons. */
+/** Shows the state of the form's submission, in place of or above the path buttons. */
 export function SubmissionNotice({ submission }: { submission: PendingSubmission }) {
   const navigation = useNavigation();
   const { state, pathName, failure } = submission;

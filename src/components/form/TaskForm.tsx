@@ -5,6 +5,7 @@ import type { ApiError } from '../../api/ApiError';
 import type { TaskDetail } from '../../api/api.types';
 import { useTask } from '../../hooks/useTasks';
 import { createId } from '../../lib/createId';
+import { describeClaimConflict } from '../../lib/taskClaims';
 import { findTaskDraft } from '../../store/work/workSelectors';
 import { ScreenFrame, StackHeader } from '..';
 import { TaskMenu } from '../collaboration/TaskMenu';
@@ -21,10 +22,7 @@ const UNAVAILABLE = {
 
 function findBlockingMessage(task: TaskDetail, userId: string, error?: ApiError): string | undefined {
   if (error?.kind === 'refused') return error.code === 'task_closed' ? error.message : UNAVAILABLE.title;
-  if (task.claimedBy && ![userId, task.onBehalfOf?.id].includes(task.claimedBy.id)) {
-    return `${task.claimedBy.displayName} has claimed this task.`;
-  }
-  return undefined;
+  return describeClaimConflict(task, userId);
 }
 
 /** The id of the task's draft, wherever it was created. It outlives the draft, whose submission names it. */

@@ -7,7 +7,8 @@ import type { Path } from '../../api/api.types';
 import { useReauthentication } from '../../hooks/useReauthentication';
 import { useShowToast } from '../../hooks/useShowToast';
 import { buildSubmissionValues, validateFormValues, type FieldErrors } from '../../lib/fields';
-import { buildAnswerValues, COMMENT_KEY, validateComment } from '../../lib/formInput';
+import { buildAnswerValues, COMMENT_KEY } from '../../lib/formInput';
+import { validateComment } from '../../lib/noteValidation';
 import type { PendingSubmission } from '../../store/work/work.types';
 import type { FormInput, FormSubject } from './FormSession';
 
@@ -31,7 +32,7 @@ interface FormSubmissionOptions {
   onDone: () => void;
 }
 
-/** Takes a path from validation through identity confirmation into the outbox. */
+/** Validates the input for a path, confirms the user's identity if required, and queues the submission. */
 export function useFormSubmission({
   subject,
   getInput,
@@ -53,7 +54,7 @@ export function useFormSubmission({
     };
   }, []);
 
-  /** Shows what stands in the way of `path`, and returns whether nothing does. */
+  /** Shows the validation errors for `path`, and returns true when there are none. */
   function validatePath(path: Path): boolean {
     Keyboard.dismiss();
     const errors = validateInput(subject, getInput(), path);

@@ -13,7 +13,7 @@ import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { PressableCard, RowDivider } from '../SurfaceCard';
 import { ToneBadge } from '../ToneBadge';
-import { ConnectionAvatar } from './ConnectionSwitcher';
+import { ConnectionAvatar } from './ConnectionAvatar';
 
 /** Describes the session. An open one shows its task count once the server has answered. */
 function useConnectionStatus(connection: Connection) {

@@ -5,7 +5,6 @@ import { Pressable } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../../context/DataContext';
 import { formatServerAddress } from '../../lib/serverAddress';
 import {
-  type Connection,
   connectionActivated,
   selectActiveConnection,
   selectConnections,
@@ -13,20 +12,10 @@ import {
 import { AppButton } from '../AppButton';
 import { AppIcon } from '../AppIcon';
 import { AppText } from '../AppText';
-import { InitialsAvatar } from '../InitialsAvatar';
 import { ListRow } from '../ListRow';
 import { ModalSheet } from '../sheet/ModalSheet';
 import { RowGroup } from '../SurfaceCard';
-
-const AVATAR_TONES = ['primary', 'success', 'warning'] as const;
-
-/** Neighbouring connections get different tones, in the same order everywhere. */
-export function ConnectionAvatar({ connection }: { connection: Connection }) {
-  const index = useAppSelector((state) =>
-    selectConnections(state).findIndex(({ id }) => id === connection.id),
-  );
-  return <InitialsAvatar name={connection.name} tone={AVATAR_TONES[index % AVATAR_TONES.length]} />;
-}
+import { ConnectionAvatar } from './ConnectionAvatar';
 
 /** The active connection's name, which opens a sheet of the saved connections. */
 export function ConnectionSwitcher() {
@@ -36,7 +25,7 @@ export function ConnectionSwitcher() {
   const activeConnection = useAppSelector(selectActiveConnection);
   const [isOpen, setIsOpen] = useState(false);
 
-  function selectConnectionId(connectionId: string) {
+  function switchConnection(connectionId: string) {
     setIsOpen(false);
     dispatch(connectionActivated(connectionId));
   }
@@ -85,7 +74,7 @@ export function ConnectionSwitcher() {
                 accessibilityLabel={`${name}, ${details.join(', ')}${isActive ? ', current' : ''}`}
                 leading={<ConnectionAvatar connection={connection} />}
                 trailing={isActive && <AppIcon name="checkmark-circle" size={24} color="primaryText" />}
-                onPress={() => selectConnectionId(id)}
+                onPress={() => switchConnection(id)}
               />
             );
           })}

@@ -31,7 +31,7 @@ interface ReauthenticationSheetProps {
   confirmation: PendingConfirmation;
 }
 
-/** Stays hidden while it trades an already released key, and appears only if that fails. */
+/** Stays hidden while it exchanges an already released key, and appears only if that fails. */
 function ReauthenticationSheet({ connection, confirmation }: ReauthenticationSheetProps) {
   const { submissionIds, actionName, subject, resolve } = confirmation;
   const session = useBiometricSession();
@@ -66,7 +66,7 @@ function ReauthenticationSheet({ connection, confirmation }: ReauthenticationShe
     if (grant) finishConfirmation(grant);
   }
 
-  const tradeReleasedKey = useEffectEvent(() => {
+  const exchangeReleasedKey = useEffectEvent(() => {
     if (!getReleasedKey()) return;
     void runAction(() =>
       confirmByBiometric().catch((cause: unknown) => {
@@ -75,7 +75,7 @@ function ReauthenticationSheet({ connection, confirmation }: ReauthenticationShe
       }),
     );
   });
-  useEffect(() => tradeReleasedKey(), []);
+  useEffect(() => exchangeReleasedKey(), []);
   useEffect(() => () => resolve(null), [resolve]);
 
   const canUseBiometric =

@@ -14,19 +14,19 @@ import { IconTile } from '../IconTile';
 import { PressableCard, RowDivider } from '../SurfaceCard';
 import { ToneBadge } from '../ToneBadge';
 
-interface TaskMark {
+interface TaskBadge {
   label: string;
   tone: Tone;
 }
 
-const WORK_STATE_MARKS: Record<TaskWorkState, TaskMark | undefined> = {
+const WORK_STATE_BADGES: Record<TaskWorkState, TaskBadge | undefined> = {
   none: undefined,
   draft: { label: 'Draft saved', tone: 'primary' },
   queued: { label: 'Queued', tone: 'warning' },
   failed: { label: 'Not sent', tone: 'danger' },
 };
 
-function getAssignmentMark({ claimedBy, onBehalfOf }: Task, userId: string): TaskMark | undefined {
+function getAssignmentBadge({ claimedBy, onBehalfOf }: Task, userId: string): TaskBadge | undefined {
   if (claimedBy) {
     return {
       label: `Claimed by ${claimedBy.id === userId ? 'you' : claimedBy.displayName}`,
@@ -59,9 +59,9 @@ export const TaskCard = memo(function TaskCard({
 }: TaskCardProps) {
   const { userId } = useAccount();
   const workState = useTaskWorkState(task.id);
-  const overdueMark: TaskMark | undefined = isOverdue ? { label: 'Overdue', tone: 'danger' } : undefined;
-  const marks = [WORK_STATE_MARKS[workState], getAssignmentMark(task, userId), overdueMark].filter(
-    (mark) => !!mark,
+  const overdueBadge: TaskBadge | undefined = isOverdue ? { label: 'Overdue', tone: 'danger' } : undefined;
+  const badges = [WORK_STATE_BADGES[workState], getAssignmentBadge(task, userId), overdueBadge].filter(
+    (badge) => !!badge,
   );
   const stepText = `${task.workflowName} · ${task.stepName}`;
   const amountText = task.amount && formatLocaleNumber(task.amount.value, task.amount);
@@ -71,7 +71,7 @@ export const TaskCard = memo(function TaskCard({
     <PressableCard
       role={checkState ? 'checkbox' : 'button'}
       aria-checked={checkState && isChecked}
-      accessibilityLabel={[task.title, stepText, dueText, amountText, ...marks.map(({ label }) => label)]
+      accessibilityLabel={[task.title, stepText, dueText, amountText, ...badges.map(({ label }) => label)]
         .filter(Boolean)
         .join(', ')}
       disabled={checkState === 'unavailable'}
@@ -110,13 +110,13 @@ export const TaskCard = memo(function TaskCard({
           </AppText>
         </View>
         <View className="max-w-full flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
-          {amountText && marks.length < 2 && (
+          {amountText && badges.length < 2 && (
             <AppText variant="label" weight="bold">
               {amountText}
             </AppText>
           )}
-          {marks.map((mark) => (
-            <ToneBadge key={mark.label} {...mark} />
+          {badges.map((badge) => (
+            <ToneBadge key={badge.label} {...badge} />
           ))}
         </View>
       </View>

@@ -26,7 +26,6 @@ interface PersonPickerSheetProps {
   /** The caller closes the sheet. */
   onPick: (person: Person) => void;
   onClose: () => void;
-  onClosed?: () => void;
   excludedIds?: readonly string[];
 }
 

@@ -3,9 +3,9 @@ import { Animated, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAccount } from '../../../context/AccountContext';
-import type { InstanceStatus } from '../../api/api.types';
 import { useReportList, useReportPage } from '../../hooks/useReports';
 import { formatCount } from '../../lib/formatCount';
+import { INSTANCE_STATUS_OPTIONS } from '../../lib/instanceFilters';
 import { describePeriod, toggleOrder, type ReportFilter, type ReportOrder } from '../../lib/reportQuery';
 import { calculateColumnWidths } from '../../lib/reportTable';
 import { tokens } from '../../theme';
@@ -16,7 +16,6 @@ import {
   StackHeader,
   StateMessage,
   ThemedRefreshControl,
-  type PillOption,
 } from '..';
 import { ScrollingPills } from '../ScrollingPills';
 import { RefreshFailureBanner, ResourceFallback } from '../states/ResourceStates';
@@ -26,10 +25,6 @@ import { PeriodFilter } from './PeriodFilter';
 import { ReportChartCard } from './ReportChartCard';
 import { ReportPager } from './ReportPager';
 import { ReportTableBody, ReportTableHeader } from './ReportTable';
-
-const STATUS_OPTIONS: PillOption<InstanceStatus | 'All'>[] = (
-  ['All', 'Active', 'Completed', 'Rejected', 'Cancelled'] as const
-).map((value) => ({ value, label: value }));
 
 /** The screen gutters and the table's border. */
 const TABLE_INSET = 2 * (tokens.spacing.screenGutter + 1);
@@ -144,7 +139,7 @@ export function ReportView({ reportId, onBack }: ReportViewProps) {
           {report && (
             <ScrollingPills
               label="Status"
-              options={STATUS_OPTIONS}
+              options={INSTANCE_STATUS_OPTIONS}
               value={filter.status ?? 'All'}
               onChange={(status) =>
                 changeFilter({ ...filter, status: status === 'All' ? undefined : status })

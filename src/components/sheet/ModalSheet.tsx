@@ -33,7 +33,7 @@ export interface ModalSheetProps extends PropsWithChildren {
 }
 
 /**
- * The only modal of the app. Its children unmount while the app is locked or another sheet
+ * A bottom sheet. Its children unmount while the app is locked or another sheet
  * replaces it, so state that must survive belongs in the component that renders the sheet.
  */
 export function ModalSheet({ isVisible, onClosed, ...panelProps }: ModalSheetProps) {

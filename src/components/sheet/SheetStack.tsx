@@ -73,7 +73,7 @@ export function useSheetPresentation(isVisible: boolean) {
   const { requestedIds, presentedId } = useContext(StackStateContext);
   const dispatch = useContext(StackDispatchContext);
   const isHidden = useContext(SheetsHiddenContext);
-  if (!dispatch) throw new Error('ModalSheet requires a SheetStack ancestor');
+  if (!dispatch) throw new Error('useSheetPresentation requires a SheetStack ancestor');
 
   const release = useCallback(() => dispatch({ type: 'release', id }), [dispatch, id]);
 

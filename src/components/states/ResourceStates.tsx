@@ -5,7 +5,7 @@ import { LoadErrorState, StateMessage } from './StateMessage';
 
 type Resource = Pick<CachedResource<unknown>, 'data' | 'error' | 'isOffline' | 'refresh'>;
 
-/** Says that the content on screen could not be refreshed. Offline has its own banner. */
+/** Shows the error of a failed refresh above cached content. Offline has its own banner. */
 export function RefreshFailureBanner({
   resource: { data, error, isOffline, refresh },
 }: {
@@ -23,7 +23,7 @@ interface ResourceFallbackProps {
   subject: string;
 }
 
-/** Stands in for content that is loading, failed to load or was refused. */
+/** The placeholder for content that is loading, failed to load or was refused. */
 export function ResourceFallback({
   resource: { error, isOffline, refresh },
   subject,

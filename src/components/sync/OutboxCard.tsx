@@ -73,14 +73,14 @@ function SendingStatus({ item }: { item: OutboxItem }) {
 }
 
 function describeFailure({ kind, failure }: OutboxItem): string {
-  const kept = kind === 'comment' ? 'Your comment is kept.' : 'Your answers are kept.';
+  const retentionText = kind === 'comment' ? 'Your comment is kept.' : 'Your answers are kept.';
   const cause = failure?.message ?? 'This could not be sent.';
-  return `${/[.!?]$/.test(cause) ? cause : `${cause}.`} ${kept}`;
+  return `${/[.!?]$/.test(cause) ? cause : `${cause}.`} ${retentionText}`;
 }
 
 function describeSuccess(item: OutboxItem): string {
-  const sent = `Sent ${formatTimestamp(item.sentAt ?? item.createdAt)}`;
-  return item.kind === 'submission' && item.receipt ? `${sent} · ${item.receipt.signature}` : sent;
+  const sentText = `Sent ${formatTimestamp(item.sentAt ?? item.createdAt)}`;
+  return item.kind === 'submission' && item.receipt ? `${sentText} · ${item.receipt.signature}` : sentText;
 }
 
 function listActions({

@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-
 import type { Attachment, AttachmentKind, FormField } from '../../api/api.types';
-import { formatAudioTime, formatFileSize } from '../../lib/attachmentText';
+import { useOpenAttachment } from '../../hooks/useOpenAttachment';
+import { formatAttachmentExtent } from '../../lib/attachmentText';
 import type { Tone } from '../../theme';
 import { ListRow, RowGroup, type IconName } from '..';
 
@@ -10,18 +9,6 @@ export const ATTACHMENT_ICONS: Record<AttachmentKind, { icon: IconName; tone: To
   voice: { icon: 'mic-outline', tone: 'primary' },
   document: { icon: 'document-text-outline', tone: 'danger' },
 };
-
-/** The length of a voice note, or the size of any other file. */
-export function formatAttachmentExtent({ durationSec, sizeBytes }: Attachment): string {
-  return durationSec === undefined ? formatFileSize(sizeBytes) : formatAudioTime(durationSec * 1000);
-}
-
-/** Returns a function that opens a file in the document viewer. */
-export function useOpenAttachment() {
-  const navigation = useNavigation();
-  return ({ id, fileName, mimeType, durationSec }: Attachment) =>
-    navigation.navigate('DocumentViewer', { attachmentId: id, fileName, mimeType, durationSec });
-}
 
 interface AttachmentRowsProps {
   attachments: readonly Attachment[];

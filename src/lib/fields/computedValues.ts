@@ -8,6 +8,10 @@ export function isComputedField(field: FormField): boolean {
   return field.sum !== undefined || field.product !== undefined;
 }
 
+export function isEditableField(field: FormField): boolean {
+  return !field.readOnly && !isComputedField(field);
+}
+
 /** The keys of the sibling fields that a computed field is calculated from. */
 export function listOperandKeys(field: FormField): string[] {
   return field.sum === undefined ? (field.product ?? []) : field.sum.split('.').slice(0, 1);

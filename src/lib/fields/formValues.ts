@@ -4,6 +4,7 @@ import {
   computeFieldValue,
   computeRowValues,
   isComputedField,
+  isEditableField,
   sortByDependency,
 } from './computedValues';
 import { matchesCondition } from './conditions';
@@ -99,7 +100,7 @@ export function validateFormValues(
 
 function pickEditableValues(fields: readonly FormField[], values: FieldValues): FieldValues {
   const result: FieldValues = {};
-  for (const field of fields.filter((candidate) => !candidate.readOnly && !isComputedField(candidate))) {
+  for (const field of fields.filter(isEditableField)) {
     const { key, columns } = field;
     if (isEmptyValue(values[key])) {
       result[key] = null;

@@ -1,6 +1,6 @@
 // Form rules that run offline. The server applies the same rules, and testdata/field-vectors.json
 // checks both.
-export { computeRowValues, isComputedField, listOperandKeys } from './computedValues';
+export { computeRowValues, isComputedField, isEditableField, listOperandKeys } from './computedValues';
 export { FIELD_MESSAGES } from './fieldMessages';
 export { getTableRows, isEmptyValue, isLocationValue } from './fieldValues';
 export { formatFieldValue } from './formatFieldValue';

@@ -14,7 +14,7 @@ import {
   StateMessage,
 } from '../../components';
 import { ActionErrorBanner } from '../../components/identity/ActionErrorBanner';
-import { ConnectionAvatar } from '../../components/identity/ConnectionSwitcher';
+import { ConnectionAvatar } from '../../components/identity/ConnectionAvatar';
 import { useCredentialChecks } from '../../hooks/identity/useCredentialChecks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useHardwareBackButton } from '../../hooks/useHardwareBackButton';

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import { ListDetailLayout, NoticeBanner, StateMessage } from '../../components';
+import { ListDetailLayout, StateMessage } from '../../components';
 import { AccountTabHeader } from '../../components/AccountTabHeader';
 import { TaskForm } from '../../components/form/TaskForm';
 import { BulkResultSheet } from '../../components/inbox/BulkResultSheet';
@@ -9,6 +9,7 @@ import { InboxControls } from '../../components/inbox/InboxControls';
 import { InboxFallback } from '../../components/inbox/InboxFallback';
 import { SelectionBar } from '../../components/inbox/SelectionBar';
 import { TaskList } from '../../components/inbox/TaskList';
+import { RefreshFailureBanner } from '../../components/states/ResourceStates';
 import { SyncBanners } from '../../components/sync/SyncBanners';
 import type { BulkResult } from '../../hooks/useBulkDecision';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -46,13 +47,7 @@ export function InboxScreen({ navigation }: TabScreenProps<'Inbox'>) {
   const header = (
     <>
       <SyncBanners updatedAt={list.updatedAt} />
-      {list.data && list.error && !list.isOffline && (
-        <NoticeBanner
-          tone="warning"
-          message={list.error.message}
-          action={{ label: 'Retry', onPress: list.refresh }}
-        />
-      )}
+      <RefreshFailureBanner resource={list} />
       <InboxControls
         page={list.data}
         filter={filter}

@@ -2,13 +2,13 @@ import { useState } from 'react';
 
 import { useServices } from '../../../context/ServicesContext';
 import { ConfirmSheet, ListRow, ToggleSwitch } from '../../components';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useNotificationsSetting } from '../../hooks/useNotifications';
+import { useToastedAction } from '../../hooks/useToastedAction';
 
 export function NotificationsRow() {
   const { systemSettings } = useServices();
   const { isEnabled, setEnabled } = useNotificationsSetting();
-  const { runAction } = useAsyncAction();
+  const { runAction } = useToastedAction();
   const [isPermissionRefused, setIsPermissionRefused] = useState(false);
 
   async function changeSetting(shouldEnable: boolean) {

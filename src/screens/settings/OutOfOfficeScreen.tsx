@@ -1,4 +1,3 @@
-import moment from 'moment';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
@@ -27,7 +26,7 @@ import { PersonPickerSheet } from '../../components/people/PersonPickerSheet';
 import { ABSENCE_CACHE_KEY, useAbsenceSetting } from '../../hooks/identity/useAccountSettings';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useShowToast } from '../../hooks/useShowToast';
-import { formatDayAndMonth, getDeviceTimeZone } from '../../lib/dates';
+import { formatDayAndMonth, formatIsoDay, getDeviceTimeZone } from '../../lib/dates';
 import type { AppScreenProps } from '../../navigation/types';
 
 interface AbsenceValues {
@@ -39,10 +38,8 @@ interface AbsenceValues {
 /** The form field that shows the server's error for each request property. */
 const FIELD_NAMES = { substituteId: 'substitute', startsOn: 'startsOn', endsOn: 'endsOn' } as const;
 
-const getToday = () => moment().format(moment.HTML5_FMT.DATE);
-
 function describeStatus({ substitute, startsOn, endsOn }: Absence): string {
-  const start = startsOn > getToday() ? `from ${formatDayAndMonth(startsOn)} ` : '';
+  const start = startsOn > formatIsoDay() ? `from ${formatDayAndMonth(startsOn)} ` : '';
   return `${substitute.displayName} stands in for you ${start}until ${formatDayAndMonth(endsOn)}.`;
 }
 
@@ -56,7 +53,7 @@ function AbsenceForm({ absence, onDone }: { absence?: Absence; onDone(): void })
   const { control, handleSubmit, setError } = useForm<AbsenceValues>({
     defaultValues: {
       substitute: absence?.substitute ?? null,
-      startsOn: absence?.startsOn ?? getToday(),
+      startsOn: absence?.startsOn ?? formatIsoDay(),
       endsOn: absence?.endsOn ?? '',
     },
   });

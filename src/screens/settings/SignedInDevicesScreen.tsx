@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { RefreshControl } from 'react-native';
 
 import { useAccount } from '../../../context/AccountContext';
 import { deleteSession } from '../../api/account/account.api';
@@ -17,6 +16,7 @@ import {
   ScreenScrollView,
   SkeletonRows,
   StackHeader,
+  ThemedRefreshControl,
 } from '../../components';
 import { ActionErrorBanner } from '../../components/identity/ActionErrorBanner';
 import { SESSIONS_CACHE_KEY, useDeviceSessions } from '../../hooks/identity/useAccountSettings';
@@ -81,12 +81,16 @@ function DeviceRow({ session }: { session: DeviceSession }) {
 export function SignedInDevicesScreen({ navigation }: AppScreenProps<'SignedInDevices'>) {
   const sessions = useDeviceSessions();
   const error = sessions.error ?? sessions.loadMoreError;
-  const currentFirst = [...sessions.items].sort((a, b) => Number(b.isCurrent) - Number(a.isCurrent));
+  const currentFirst = [...sessions.items].sort(
+    (first, second) => Number(second.isCurrent) - Number(first.isCurrent),
+  );
   return (
     <ScreenFrame>
       <StackHeader title="Signed-in devices" onBack={navigation.goBack} />
       <ScreenScrollView
-        refreshControl={<RefreshControl refreshing={sessions.isRefreshing} onRefresh={sessions.refresh} />}
+        refreshControl={
+          <ThemedRefreshControl refreshing={sessions.isRefreshing} onRefresh={sessions.refresh} />
+        }
       >
         {sessions.isLoading && <SkeletonRows rowCount={2} />}
         {error && !sessions.data && (

@@ -3,15 +3,12 @@ import moment from 'moment';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
+import { formatIsoDay } from '../../lib/dates';
 import type { DatePickerProps, DatePickerService } from '../DatePickerService';
 
-// The native pickers work in the device's time zone, so both conversions do too.
+// The native pickers work in the device's time zone, so the day is parsed in it too.
 function parseDay(value: string): Date {
   return moment(value, moment.HTML5_FMT.DATE).toDate();
-}
-
-function formatDay(date: Date): string {
-  return moment(date).format(moment.HTML5_FMT.DATE);
 }
 
 function InlineDatePicker({ value, isDark, accentColor, onPick }: DatePickerProps) {
@@ -22,7 +19,7 @@ function InlineDatePicker({ value, isDark, accentColor, onPick }: DatePickerProp
       value={parseDay(value)}
       themeVariant={isDark ? 'dark' : 'light'}
       accentColor={accentColor}
-      onValueChange={(_event, date) => onPick(formatDay(date))}
+      onValueChange={(_event, date) => onPick(formatIsoDay(date))}
     />
   );
 }
@@ -32,7 +29,7 @@ function DialogDatePicker({ value, onPick, onDismiss }: DatePickerProps) {
     DateTimePickerAndroid.open({
       mode: 'date',
       value: parseDay(value),
-      onValueChange: (_event, date) => onPick(formatDay(date)),
+      onValueChange: (_event, date) => onPick(formatIsoDay(date)),
       onDismiss,
     }),
   );

@@ -7,7 +7,7 @@ import { revalidateDefinitions } from '../../api/definitions/definitions.api';
 import type { Page, Versioned } from '../../api/requests';
 import { revalidateTaskDetails } from '../../api/tasks/tasks.api';
 import { coalesceCalls } from '../../lib/coalesceCalls';
-import { isEditableField } from '../../lib/formInput';
+import { isEditableField } from '../../lib/fields';
 import type { AccountState, AccountStore } from '../account/createAccountStore';
 import type { ResponseCache } from './createResponseCache';
 import { pagesPrefetched, selectPrefetchedDefinitions, selectPrefetchedTasks } from './prefetchSlice';
@@ -49,15 +49,15 @@ async function revalidatePages<Body extends Page<unknown>>(
   return pages;
 }
 
-function asksForPerson(field: FormField): boolean {
-  return isEditableField(field) && (field.type === 'person' || (field.columns ?? []).some(asksForPerson));
+function hasPersonInput(field: FormField): boolean {
+  return isEditableField(field) && (field.type === 'person' || (field.columns ?? []).some(hasPersonInput));
 }
 
 function shouldFetchPeople(state: AccountState): boolean {
   const { people } = state.prefetch;
   if (people && Math.abs(Date.now() - people.fetchedAt) < PEOPLE_MAX_AGE_MS) return false;
   const formOwners = [...(selectPrefetchedTasks(state) ?? []), ...(selectPrefetchedDefinitions(state) ?? [])];
-  return formOwners.some(({ form }) => form?.fields.some(asksForPerson));
+  return formOwners.some(({ form }) => form?.fields.some(hasPersonInput));
 }
 
 async function prefetchPeople(store: AccountStore, client: ApiClient): Promise<void> {

@@ -144,14 +144,14 @@ export function createBiometricSession({
     },
 
     watchBackgroundTimeout(): Unsubscribe {
-      let leftAtMs: number | null = null;
+      let backgroundedAtMs: number | null = null;
       return lifecycle.onChange((lifecycleState) => {
         const nowMs = clock.getElapsedMs();
-        if (leftAtMs !== null && nowMs - leftAtMs > BACKGROUND_TIMEOUT_MS) {
+        if (backgroundedAtMs !== null && nowMs - backgroundedAtMs > BACKGROUND_TIMEOUT_MS) {
           updateState({ releasedKeys: {}, unlockedIds: [], offer: null });
         }
-        if (lifecycleState === 'background') leftAtMs ??= nowMs;
-        if (lifecycleState === 'active') leftAtMs = null;
+        if (lifecycleState === 'background') backgroundedAtMs ??= nowMs;
+        if (lifecycleState === 'active') backgroundedAtMs = null;
       });
     },
   };

@@ -12,7 +12,7 @@ import { baselineEstablished, notificationsSeen } from './feedSlice';
 
 /** Events within this time share one reload. */
 const EVENT_BATCH_MS = 250;
-/** After a long absence the notification list holds the rest. */
+/** The limit for one catch-up. Older unread notifications appear only in the list. */
 const MAX_ANNOUNCED_COUNT = 5;
 
 export interface AccountSync {
@@ -89,7 +89,7 @@ export function createAccountSync(options: AccountSyncOptions): AccountSync {
     }, EVENT_BATCH_MS);
   }
 
-  /** Notices that the server is back even where a proxy blocks the socket. */
+  /** Detects that the server is reachable again, even where a proxy blocks the socket. */
   function probeServer(): void {
     if (!store.getState().status.isServerReachable) getVersion(client).then(catchUp, () => undefined);
   }

@@ -3,8 +3,8 @@ import type { Session } from '../../api/createSession';
 import { getReconnectDelayMs } from '../../lib/backoff';
 import type { NetworkService, TextSocket } from '../../services/NetworkService';
 
-/** The server sends a heartbeat every 25 seconds; two missed ones mean that the link is dead. */
-const SILENCE_TIMEOUT_MS = 60_000;
+/** The server sends a heartbeat every 25 seconds; after two missed ones the socket is replaced. */
+const HEARTBEAT_TIMEOUT_MS = 60_000;
 const TOKEN_REJECTED_CLOSE_CODE = 4401;
 
 export interface LiveConnection {
@@ -41,7 +41,7 @@ export function createLiveConnection({
   onDropped,
 }: LiveConnectionOptions): LiveConnection {
   let currentAttempt: Attempt | undefined;
-  /** The silence timeout while there is an attempt, otherwise the reconnection delay. */
+  /** The heartbeat timeout while there is an attempt, otherwise the reconnection delay. */
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failedAttemptCount = 0;
   let rejectedToken: string | undefined;
@@ -73,8 +73,9 @@ export function createLiveConnection({
     const accessToken = await session.getUnexpiredAccessToken();
     if (attempt !== currentAttempt) return;
 
-    const restartSilenceTimeout = () => restartTimer(() => scheduleReconnect(attempt), SILENCE_TIMEOUT_MS);
-    restartSilenceTimeout();
+    const restartHeartbeatTimeout = () =>
+      restartTimer(() => scheduleReconnect(attempt), HEARTBEAT_TIMEOUT_MS);
+    restartHeartbeatTimeout();
     attempt.socket = network.openSocket(url, {
       onOpen() {
         const authentication: LiveAuthentication = { type: 'authenticate', accessToken };
@@ -82,7 +83,7 @@ export function createLiveConnection({
       },
       onMessage(text) {
         if (attempt !== currentAttempt) return;
-        restartSilenceTimeout();
+        restartHeartbeatTimeout();
         const event = parseEvent(text);
         if (event?.type === 'ready') failedAttemptCount = 0;
         if (event) onEvent(event);

@@ -7,7 +7,7 @@ import { connectionUpdated, selectConnection } from '../app/connectionsSlice';
 import type { AppStore } from '../app/createAppStore';
 import { notificationsToggled, selectNotificationsEnabled } from '../app/settingsSlice';
 
-/** The text for a connection with biometric unlock, whose titles stay behind the lock. */
+/** The text for a connection with biometric unlock, which must not reveal a task title. */
 const PRIVATE_BODIES: Record<NotificationItem['kind'], string> = {
   taskAssigned: 'You have a new task.',
   taskDue: 'A task is due.',
@@ -16,7 +16,7 @@ const PRIVATE_BODIES: Record<NotificationItem['kind'], string> = {
 };
 
 export interface PushController {
-  /** Brings the registrations in line with the setting and the permission. It never rejects. */
+  /** Registers or unregisters each account to match the setting and the permission. It never rejects. */
   reconcile(): Promise<void>;
   /** Resolves with the resulting setting, which stays off when the permission is refused. */
   setEnabled(isEnabled: boolean): Promise<boolean>;
@@ -58,7 +58,7 @@ export function createPushController({
     appStore.dispatch(connectionUpdated({ id: connectionId, changes: { pushRegisteredAt } }));
   }
 
-  // What fails here is tried again at the next start or return to the foreground.
+  // A failed step is retried at the next start or return to the foreground.
   const reconcile = coalesceCalls(async () => {
     const accounts = listAccounts();
     if (accounts.length > 0 && isEnabled()) await checkPermission().catch(() => undefined);

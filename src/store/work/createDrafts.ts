@@ -1,5 +1,6 @@
 import { createId } from '../../lib/createId';
 import { MAX_ATTACHMENT_COUNT } from '../../lib/fields';
+import { getFileExtension } from '../../lib/fileNames';
 import type { FileService } from '../../services/FileService';
 import { SHARED_COPY_DIRECTORY } from '../../services/SharingService';
 import type { AccountStore } from '../account/createAccountStore';
@@ -8,6 +9,7 @@ import { findDraftSubmission, findTaskDraft, isDraftLocked } from './workSelecto
 import { workActions } from './workSlice';
 
 export const MAX_ATTACHMENT_BYTES = 20 * 1024 * 1024;
+export const ATTACHMENT_LIMIT_MESSAGE = `A form can have at most ${MAX_ATTACHMENT_COUNT} attachments.`;
 
 export type NewAttachment = Omit<DraftAttachment, 'id' | 'path' | 'sizeBytes' | 'uploadState'> & {
   /** A capture or picked copy, which is moved into the account's directory. */
@@ -39,10 +41,6 @@ interface DraftsOptions {
   isStorageCurrent(): boolean;
 }
 
-function getExtension(fileName: string): string {
-  return fileName.match(/\.[a-z0-9]{1,8}$/i)?.[0] ?? '';
-}
-
 function hasSameInput(draft: Draft, { values, comment = draft.comment }: DraftContent): boolean {
   return comment === draft.comment && JSON.stringify(values) === JSON.stringify(draft.values);
 }
@@ -64,14 +62,12 @@ export function createDrafts({ store, files, directory, flush, isStorageCurrent 
     if (isStorageCurrent()) await deleteFiles(attachments.map(({ path }) => path));
   }
 
-  function findAttachmentProblem(draftId: string, sizeBytes: number): string | undefined {
+  function validateNewAttachment(draftId: string, sizeBytes: number): string | undefined {
     const draft = get(draftId);
     if (!draft || isDraftLocked(getWork(), draftId)) return 'This form can no longer be changed.';
     if (sizeBytes === 0) return 'This file is empty.';
     if (sizeBytes > MAX_ATTACHMENT_BYTES) return 'This file is larger than the 20 MB limit.';
-    if (draft.attachments.length >= MAX_ATTACHMENT_COUNT) {
-      return `A form can have at most ${MAX_ATTACHMENT_COUNT} attachments.`;
-    }
+    if (draft.attachments.length >= MAX_ATTACHMENT_COUNT) return ATTACHMENT_LIMIT_MESSAGE;
     return undefined;
   }
 
@@ -89,14 +85,14 @@ export function createDrafts({ store, files, directory, flush, isStorageCurrent 
     },
     async addAttachment(draftId, { sourceUri, ...details }) {
       const id = createId();
-      const path = `${directory}/${id}${getExtension(details.fileName)}`;
+      const path = `${directory}/${id}${getFileExtension(details.fileName)}`;
       const { sizeBytes } = await files.importFile(sourceUri, path).catch((cause: unknown) => {
         throw new Error('The file could not be saved. Free up some space and try again.', { cause });
       });
-      const problem = findAttachmentProblem(draftId, sizeBytes);
-      if (problem) {
+      const errorMessage = validateNewAttachment(draftId, sizeBytes);
+      if (errorMessage) {
         await deleteFiles([path]);
-        throw new Error(problem);
+        throw new Error(errorMessage);
       }
       const attachment: DraftAttachment = { ...details, id, path, sizeBytes, uploadState: 'Local' };
       store.dispatch(workActions.attachmentAdded({ draftId, attachment }));

@@ -48,17 +48,17 @@ export function createOutbox(options: OutboxSenderOptions): Outbox {
 
   function waitForFirstAttempt(id: string, run: Promise<void>): Promise<void> {
     return new Promise((resolve) => {
-      const timer = setTimeout(finish, FIRST_ATTEMPT_TIMEOUT_MS);
+      const timer = setTimeout(stopWaiting, FIRST_ATTEMPT_TIMEOUT_MS);
       const unsubscribe = store.subscribe(() => {
         const item = getWork().outbox[id];
-        if (!item || item.state === 'Done' || (item.state !== 'Sending' && item.failure)) finish();
+        if (!item || item.state === 'Done' || (item.state !== 'Sending' && item.failure)) stopWaiting();
       });
-      function finish() {
+      function stopWaiting() {
         clearTimeout(timer);
         unsubscribe();
         resolve();
       }
-      void run.then(finish);
+      void run.then(stopWaiting);
     });
   }
 

@@ -39,7 +39,7 @@ function getFailureChanges(item: OutboxItem, error: ApiError, usesAttempt: boole
     : ({ state: 'Queued', failure, attempts, nextAttemptAt: Date.now() + delayMs } as const);
 }
 
-/** Sends the outbox one item at a time, oldest first. An item in backoff does not hold up the rest. */
+/** Sends the outbox one item at a time, oldest first. An item in backoff does not block the others. */
 export function createOutboxSender(options: OutboxSenderOptions): OutboxSender {
   const { store, client, drafts, isConnected, onSent, onFailed } = options;
   const reauthTokens = new Map<string, string>();

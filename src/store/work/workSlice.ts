@@ -45,7 +45,7 @@ function removeSubmission(state: WorkState, draftId: string): void {
   if (submission) delete state.outbox[submission.id];
 }
 
-/** An edit retires the refused submission, whose values are out of date. */
+/** An edit removes the refused submission, whose values are stale. */
 function beginEdit(state: WorkState, draftId: string): Draft | undefined {
   if (isDraftLocked(state, draftId)) return undefined;
   removeSubmission(state, draftId);
@@ -106,7 +106,7 @@ export const workSlice = createSlice({
     itemRemoved(state, { payload: id }: PayloadAction<string>) {
       delete state.outbox[id];
     },
-    /** Resets what the previous process left in flight, and forgets items sent long ago. */
+    /** Resets interrupted sends and uploads, and deletes items older than `SENT_ITEM_RETENTION_MS`. */
     workRestored(state, { payload: now }: PayloadAction<number>) {
       for (const item of Object.values(state.outbox)) {
         if (item.state === 'Sending') Object.assign(item, { state: 'Queued', failure: INTERRUPTED_FAILURE });

@@ -4,13 +4,14 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../../../context/ServicesContext';
 import type { Attachment } from '../../../api/api.types';
+import { useOpenAttachment } from '../../../hooks/useOpenAttachment';
 import { useVoicePlayback } from '../../../hooks/useVoicePlayback';
-import { formatAudioTime } from '../../../lib/attachmentText';
+import { formatAttachmentExtent, formatAudioTime } from '../../../lib/attachmentText';
 import type { DraftAttachment } from '../../../store/work/work.types';
 import { AppIcon, AppText, IconTile } from '../..';
 import { CameraLayout, PhotoPreview } from '../../capture/CameraLayout';
 import { FullScreenModal } from '../../capture/FullScreenModal';
-import { ATTACHMENT_ICONS, formatAttachmentExtent, useOpenAttachment } from '../../values/AttachmentRows';
+import { ATTACHMENT_ICONS } from '../../values/AttachmentRows';
 
 interface FileTileProps {
   leading: ReactNode;

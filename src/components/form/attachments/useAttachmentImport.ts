@@ -5,7 +5,7 @@ import { useServices } from '../../../../context/ServicesContext';
 import { buildCaptureFileName } from '../../../lib/attachmentText';
 import { MAX_ATTACHMENT_COUNT } from '../../../lib/fields';
 import type { VoiceRecording } from '../../../services/AudioService';
-import type { NewAttachment } from '../../../store/work/createDrafts';
+import { ATTACHMENT_LIMIT_MESSAGE, type NewAttachment } from '../../../store/work/createDrafts';
 import { useFormSession } from '../FormSession';
 
 export interface AttachmentTarget {
@@ -22,7 +22,7 @@ export function useAttachmentImport({ fieldKey, onAdded }: AttachmentTarget) {
   const [isBusy, setIsBusy] = useState(false);
   const [failures, setFailures] = useState<string[]>([]);
 
-  const countFreeSlots = () => MAX_ATTACHMENT_COUNT - (drafts.get(draftId)?.attachments.length ?? 0);
+  const getRemainingCapacity = () => MAX_ATTACHMENT_COUNT - (drafts.get(draftId)?.attachments.length ?? 0);
 
   async function attachFile(file: NewAttachment): Promise<string | undefined> {
     saveDraft();
@@ -59,13 +59,13 @@ export function useAttachmentImport({ fieldKey, onAdded }: AttachmentTarget) {
 
   /** One file at a time, to bound memory. A file that fails does not stop the others. */
   async function attachPicked<Item>(
-    picking: Promise<Item[]>,
+    pickedItems: Promise<Item[]>,
     attachItem: (item: Item) => Promise<string | undefined>,
   ) {
     const messages = new Set<string | undefined>();
     setIsBusy(true);
     try {
-      for (const item of await picking) messages.add(await attachItem(item));
+      for (const item of await pickedItems) messages.add(await attachItem(item));
     } catch {
       messages.add('The file could not be opened. Try again, or choose another.');
     }
@@ -78,13 +78,13 @@ export function useAttachmentImport({ fieldKey, onAdded }: AttachmentTarget) {
     failures,
     attachPhoto,
     attachRecording,
-    /** Says so before the user captures something that the form has no room for. */
+    /** Returns whether the draft is below `MAX_ATTACHMENT_COUNT`, and sets `failures` when it is not. */
     checkCapacity(): boolean {
-      const hasCapacity = countFreeSlots() > 0;
-      setFailures(hasCapacity ? [] : [`A form can have at most ${MAX_ATTACHMENT_COUNT} attachments.`]);
+      const hasCapacity = getRemainingCapacity() > 0;
+      setFailures(hasCapacity ? [] : [ATTACHMENT_LIMIT_MESSAGE]);
       return hasCapacity;
     },
-    pickPhotos: () => attachPicked(photos.pickPhotos(countFreeSlots()), attachPhoto),
+    pickPhotos: () => attachPicked(photos.pickPhotos(getRemainingCapacity()), attachPhoto),
     pickDocuments: () =>
       attachPicked(documentPicker.pickDocuments(), async ({ uri, fileName, mimeType }) => {
         const message = await attachFile({ sourceUri: uri, kind: 'document', fileName, mimeType });

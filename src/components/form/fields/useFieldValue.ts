@@ -31,7 +31,7 @@ export function useFieldValue({ field, name }: FieldInputProps) {
       if (error) clearErrors(name);
       input.onChange(nextValue);
     },
-    /** Shows a wrong type or a passed limit. An empty required field waits until a path is chosen. */
+    /** Sets the error for a wrong type or an exceeded limit. `required` is checked when a path is chosen. */
     validateValue(candidate: unknown = value) {
       const message = validateFieldValue(field, candidate);
       if (message) setError(name, { message });

@@ -1,7 +1,8 @@
+import type { Path } from '../api/api.types';
 import { validateFieldValue } from './fields';
 
 /** The server's limit on a comment, a reason and a delegation note. */
-const MAX_NOTE_LENGTH = 4000;
+export const MAX_NOTE_LENGTH = 4000;
 
 /** Returns the error text for a note that is too long. */
 export function validateNoteLength(text: string): string | undefined {
@@ -16,4 +17,8 @@ export function validateNoteLength(text: string): string | undefined {
     },
     text.trim(),
   );
+}
+
+export function validateComment(comment: string, path: Path): string | undefined {
+  return path.requiresComment && comment.trim() === '' ? `Add a comment to choose “${path.name}”` : undefined;
 }
