@@ -1,5 +1,6 @@
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { TONE_COLORS, type Tone } from '../theme';
 import { AppIcon, type IconName } from './AppIcon';
 
@@ -8,9 +9,6 @@ const SIZES = {
   sheet: { containerClass: 'h-16 w-16 self-center rounded-pill', iconSize: 32 },
   hero: { containerClass: 'h-24 w-24 self-center rounded-pill', iconSize: 46 },
 };
-
-/** From this text size on, a row needs its whole width for its text. */
-const LARGE_FONT_SCALE = 1.5;
 
 interface IconTileProps {
   icon: IconName;
@@ -21,8 +19,8 @@ interface IconTileProps {
 export function IconTile({ icon, tone = 'primary', size = 'row' }: IconTileProps) {
   const { foreground, backgroundClass } = TONE_COLORS[tone];
   const { containerClass, iconSize } = SIZES[size];
-  const { fontScale } = useWindowDimensions();
-  if (size === 'row' && fontScale >= LARGE_FONT_SCALE) return null;
+  const isLargeText = useIsLargeText();
+  if (size === 'row' && isLargeText) return null;
   return (
     <View className={`items-center justify-center ${containerClass} ${backgroundClass}`}>
       <AppIcon name={icon} size={iconSize} color={foreground} />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import type { StepEntry, TaskDetail } from '../../api/api.types';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatDayAndMonth, formatDueDate, formatTimestamp } from '../../lib/dates';
 import {
   AppButton,
@@ -44,6 +45,7 @@ function EntryComment({ entry }: { entry: StepEntry }) {
 /** What the task is about, how far the request has come, and what led to it. */
 export function TaskSummary({ task, userId }: { task: TaskDetail; userId: string }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const assignment = describeAssignment(task, userId);
   return (
     <>
@@ -56,7 +58,7 @@ export function TaskSummary({ task, userId }: { task: TaskDetail; userId: string
           {!task.isOverdue && task.dueAt && <ToneBadge tone="neutral" label={formatDueDate(task.dueAt)} />}
         </View>
         <View className="my-1.5 flex-row items-center gap-2.5">
-          <InitialsAvatar name={task.initiatorName} size="small" tone="success" />
+          {!isLargeText && <InitialsAvatar name={task.initiatorName} size="small" tone="success" />}
           <AppText variant="secondary" color="textMuted" className="flex-1">
             {`Started by ${task.initiatorName} · ${formatDayAndMonth(task.startedAt)}`}
           </AppText>

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { PixelRatio, View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 
 import type { FormField } from '../../../api/api.types';
 import { isComputedField } from '../../../lib/fields';
@@ -26,10 +26,11 @@ interface FieldSlotProps extends PropsWithChildren {
 /** A field's cell in a FieldGrid. Two short fields share a line when the width and the text size allow. */
 export function FieldSlot({ field, anchorKey, children }: FieldSlotProps) {
   const { registerAnchor } = useFormSession();
+  const { fontScale } = useWindowDimensions();
   const compactStyle = {
     flexGrow: 1,
     flexBasis: '40%',
-    minWidth: MIN_COMPACT_WIDTH * Math.min(PixelRatio.getFontScale(), 1.5),
+    minWidth: MIN_COMPACT_WIDTH * Math.min(fontScale, 1.5),
   } as const;
   return (
     <View

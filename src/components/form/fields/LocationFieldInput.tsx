@@ -7,6 +7,7 @@ import { formatTimestamp } from '../../../lib/dates';
 import { isLocationValue } from '../../../lib/fields';
 import { useAppTheme } from '../../../theme';
 import { AppText, IconButton, IconTile, LabeledControl, NoticeBanner } from '../..';
+import { MAX_CONTROL_TEXT_SCALE } from '../../AppText';
 import { usePendingCapture } from '../FormSession';
 import { useFieldValue, type FieldInputProps } from './useFieldValue';
 
@@ -66,7 +67,7 @@ export function LocationFieldInput(props: FieldInputProps) {
           </View>
           {isLocating && <ActivityIndicator aria-hidden color={colors.primaryText} />}
           {hasValue && !isLocating && (
-            <AppText variant="label" color="primaryText">
+            <AppText variant="label" color="primaryText" maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}>
               Update
             </AppText>
           )}
