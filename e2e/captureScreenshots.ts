@@ -18,6 +18,9 @@ const VARIANTS = [
   { name: '1180-dark', width: 1180, height: 820, colorScheme: 'dark', fontScale: 1 },
 ] as const;
 
+/** Chromium's PDF viewer draws in another process and emits no event when it has finished. */
+const PDF_RENDER_DELAY_MS = 1500;
+
 const variantPattern = new RegExp(process.env.SCREENSHOT_VARIANTS ?? '');
 
 async function captureScene(page: Page, sceneName: string) {
@@ -26,14 +29,17 @@ async function captureScene(page: Page, sceneName: string) {
     if (!variantPattern.test(name)) continue;
     await page.setViewportSize({ width, height });
     await page.emulateMedia({ colorScheme });
+    await page.evaluate((scale) => window.setReportedFontScale?.(scale), fontScale);
     await waitForPaint(page);
     if (fontScale !== 1) {
       await scaleText(page, fontScale);
       await waitForPaint(page);
     }
+    if (await page.getByTitle('PDF pages').isVisible()) await page.waitForTimeout(PDF_RENDER_DELAY_MS);
     await page.screenshot({ path: `screenshots/${name}/${sceneName}.png` });
     await scaleText(page, 1);
   }
+  await page.evaluate(() => window.setReportedFontScale?.(1));
   if (initialViewport) await page.setViewportSize(initialViewport);
   await waitForPaint(page);
 }

@@ -28,6 +28,11 @@ export async function waitForPaint(page: Page): Promise<void> {
   });
 }
 
+/** A toast covers the header, so a scene that is not about the toast waits until it has closed. */
+export async function waitForToastDismissal(page: Page): Promise<void> {
+  await expect(page.getByRole('alert')).toHaveCount(0);
+}
+
 /** Declares one test for each flow, which calls `inspectScene` at each of its scenes. */
 export function defineSceneTests(
   flows: SceneFlow[],

@@ -1,5 +1,5 @@
 import { openTab, pressButton, signIn } from '../support/fixtures';
-import { TOMAS, type SceneFlow } from './SceneFlow';
+import { TOMAS, waitForToastDismissal, type SceneFlow } from './SceneFlow';
 
 const startForms: SceneFlow = {
   name: 'start forms',
@@ -75,6 +75,7 @@ const deviceInput: SceneFlow = {
     await openTab(page, 'My workflows');
     await pressButton(page, /^AS-004512/);
     await page.getByRole('radio', { name: /^Files/ }).click();
+    await waitForToastDismissal(page);
     await recordScene('instance-files', /^Photo .*jpg/);
     await pressButton(page, /Photo .*jpg/);
     await recordScene('document-image', page.getByLabel('Zoom in'));

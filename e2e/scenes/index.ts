@@ -1,4 +1,5 @@
 import { CAPTURE_FLOWS } from './capture';
+import { COLLABORATION_FLOWS } from './collaboration';
 import { IDENTITY_FLOWS } from './identity';
 import { SERVER_PAGE_FLOWS } from './serverPages';
 import { STATE_FLOWS } from './states';
@@ -11,6 +12,7 @@ export const SCENE_FLOWS = [
   ...TASK_FLOWS,
   ...CAPTURE_FLOWS,
   ...TRACKING_FLOWS,
+  ...COLLABORATION_FLOWS,
   ...STATE_FLOWS,
   ...SERVER_PAGE_FLOWS,
 ];

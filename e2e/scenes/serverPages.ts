@@ -76,4 +76,24 @@ const pagesAndMail: SceneFlow = {
   },
 };
 
-export const SERVER_PAGE_FLOWS = [pagesAndMail];
+const reminderAndInvitation: SceneFlow = {
+  name: 'reminder and invitation mail',
+  seed: 'full',
+  async run({ page, server, recordScene }) {
+    const serverUrl = server.getUrl();
+    const heading = page.getByRole('heading');
+    await openMail(page, serverUrl, MIRA, /^Task due/);
+    await recordScene('mail-reminder', heading);
+
+    await page.request.post(`${serverUrl}/dev/invitations`, {
+      form: { email: TOMAS },
+      failOnStatusCode: true,
+    });
+    const invitationLink = await openMail(page, serverUrl, TOMAS, /^Your invitation/);
+    await recordScene('mail-invitation', heading);
+    await page.goto(invitationLink);
+    await recordScene('page-invitation', 'Welcome, Tomas Lind');
+  },
+};
+
+export const SERVER_PAGE_FLOWS = [pagesAndMail, reminderAndInvitation];

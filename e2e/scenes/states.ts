@@ -2,7 +2,7 @@ import type { Locator, Page, Route } from '@playwright/test';
 
 import { ApiUser } from '../../dev/testing/ApiUser';
 import { expect, openTab, pressButton, setAirplaneMode, signIn } from '../support/fixtures';
-import { MIRA, TOMAS, type SceneFlow } from './SceneFlow';
+import { MIRA, TOMAS, waitForToastDismissal, type SceneFlow } from './SceneFlow';
 
 const LIST_TABS = {
   inbox: 'Inbox',
@@ -144,6 +144,7 @@ const offline: SceneFlow = {
 
     await sendBack(page, /^Antwerp site visit/);
     await pressButton(page, 'View outbox');
+    await waitForToastDismissal(page);
     await pressButton(page, /^Discard/);
     await recordScene('outbox-discard', 'Discard this draft?');
     await pressButton(page, 'Yes, discard');
@@ -152,7 +153,7 @@ const offline: SceneFlow = {
 
     await sendBack(page, /^Dock scanners/);
     await sendBack(page, /^Antwerp site visit/);
-    await expect(page.getByRole('alert')).toHaveCount(0);
+    await waitForToastDismissal(page);
     for (const [sceneName, tabName] of Object.entries(LIST_TABS)) {
       await openTab(page, tabName);
       await recordScene(`${sceneName}-offline`, offlineBanner);
@@ -170,9 +171,51 @@ const offline: SceneFlow = {
   },
 };
 
+const pendingUpload: SceneFlow = {
+  name: 'outbox during an upload',
+  seed: 'minimal',
+  async run({ page, server, recordScene }) {
+    const tomas = await ApiUser.signIn(server.getUrl(), TOMAS);
+    await tomas.startPurchaseRequest('Dock scanners for bay 4');
+    await page.route(/\/attachments$/, LOADING.handleRequest);
+    await signIn(page, server.getUrl(), MIRA);
+    await pressButton(page, /^Dock scanners/);
+    await page.getByRole('textbox', { name: 'Comment' }).fill('Please use this supplier.');
+    await setAirplaneMode(page, true);
+    await pressButton(page, 'Add a file');
+    await pressButton(page, /^Choose a file/);
+    await page.getByText('Delivery note.pdf').waitFor();
+    await pressButton(page, 'Send back');
+    await pressButton(page, 'View outbox');
+    await waitForToastDismissal(page);
+    await setAirplaneMode(page, false);
+    await recordScene('outbox-sending', 'Uploading 1 of 1 attachment');
+  },
+};
+
+const renderingError: SceneFlow = {
+  name: 'rendering error',
+  seed: 'minimal',
+  async run({ page, server, recordScene }) {
+    await signIn(page, server.getUrl(), MIRA);
+    // Settings reads the version while it renders.
+    await page.evaluate(() => {
+      Object.defineProperty(window.previewServices.appInfo, 'version', {
+        get() {
+          throw new Error('Injected failure in appInfo.version');
+        },
+      });
+    });
+    await openTab(page, 'Settings');
+    await recordScene('crash', 'Restart the app to continue.');
+  },
+};
+
 export const STATE_FLOWS = [
   ...[LOADING, SERVER_ERROR].map(createListFlow),
   ...[LOADING, SERVER_ERROR, ACCESS_DENIED].map(createDetailFlow),
   emptyLists,
   offline,
+  pendingUpload,
+  renderingError,
 ];

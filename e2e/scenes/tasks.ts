@@ -1,6 +1,6 @@
 import { ApiUser } from '../../dev/testing/ApiUser';
 import { enterCredentials, openTab, pressButton, signIn } from '../support/fixtures';
-import { MIRA, TOMAS, type SceneFlow } from './SceneFlow';
+import { MIRA, TOMAS, waitForToastDismissal, type SceneFlow } from './SceneFlow';
 
 const LONG_TITLE =
   'Replacement of the hydraulic dock levellers and weather seals at loading bays 4 to 11, including overnight installations';
@@ -62,6 +62,7 @@ const longTitles: SceneFlow = {
     await pressButton(page, 'Send back');
     await recordScene('inbox-toast', /^Sent “Send back”/);
     await openTab(page, 'My workflows');
+    await waitForToastDismissal(page);
     await recordScene('my-workflows-long-title', LONG_TITLE);
     await pressButton(page, /^Replacement/);
     await recordScene('instance-long-title', 'Please add a second quote.');

@@ -69,5 +69,17 @@ func mountOrganization(routes *http.ServeMux, application *app.App) error {
 	routes.HandleFunc("GET "+basePath+"/dev/faults", injector.showFaults)
 	routes.HandleFunc("PUT "+basePath+"/dev/faults", injector.replaceFaults)
 	routes.Handle("GET "+basePath+"/dev/mail", application.MailSender.(*mailbox))
+	routes.Handle("POST "+basePath+"/dev/invitations", newInvitationHandler(application))
 	return nil
+}
+
+// newInvitationHandler invites the user in the form field email, as "countersign user invite" does.
+func newInvitationHandler(application *app.App) http.HandlerFunc {
+	return func(writer http.ResponseWriter, request *http.Request) {
+		if _, err := application.Users.Invite(request.Context(), []string{request.FormValue("email")}); err != nil {
+			http.Error(writer, err.Error(), http.StatusBadRequest)
+			return
+		}
+		writer.WriteHeader(http.StatusNoContent)
+	}
 }
