@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { fillInput, openTab, pressButton } from './support/app';
+import { closeApp, fillInput, launchApp, openTab, pressButton } from './support/app';
 import {
   arrangePurchaseRequest,
   chooseMenuAction,
@@ -52,6 +52,16 @@ describe('comments', () => {
     await launchAsInitiator();
     await fillInput('Add a comment', 'Half a thought');
     await pressButton('Back');
+    await openTrackedRequest();
+
+    expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('Half a thought');
+  });
+
+  it('keeps unsent text when the app is ended', async () => {
+    const { device } = await launchAsInitiator();
+    await fillInput('Add a comment', 'Half a thought');
+    await closeApp(device);
+    launchApp(device);
     await openTrackedRequest();
 
     expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('Half a thought');

@@ -2,7 +2,7 @@ import type { Path } from '../api/api.types';
 import { validateFieldValue } from './fields';
 
 /** The server's limit on a comment, a reason and a delegation note. */
-export const MAX_NOTE_LENGTH = 4000;
+const MAX_NOTE_LENGTH = 4000;
 
 /** Returns the error text for a note that is too long. */
 export function validateNoteLength(text: string): string | undefined {
@@ -20,5 +20,6 @@ export function validateNoteLength(text: string): string | undefined {
 }
 
 export function validateComment(comment: string, path: Path): string | undefined {
-  return path.requiresComment && comment.trim() === '' ? `Add a comment to choose “${path.name}”` : undefined;
+  if (path.requiresComment && comment.trim() === '') return `Add a comment to choose “${path.name}”`;
+  return validateNoteLength(comment);
 }

@@ -1,9 +1,10 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { useAccount } from '../../../context/AccountContext';
+import { useAccount, useAccountSelector } from '../../../context/AccountContext';
 import type { InstanceDetail } from '../../api/api.types';
 import { validateNoteLength } from '../../lib/noteValidation';
+import { workActions } from '../../store/work/workSlice';
 import { useAppTheme } from '../../theme';
 import { BottomActionBar, getInputBoxClass, IconButton, NoticeBanner } from '..';
 import { StorageFailureBanner } from '../sync/SyncBanners';
@@ -15,26 +16,20 @@ interface CommentComposerProps {
 }
 
 export function CommentComposer({ instance, onQueued }: CommentComposerProps) {
-  const { cache, outbox } = useAccount();
+  const { outbox, store } = useAccount();
   const { colors } = useAppTheme();
-  const draftKey = `comment-drafts/${instance.id}`;
-  const readDraft = () => cache.read<string>(draftKey) ?? '';
-  const [text, setText] = useState(readDraft);
+  const text = useAccountSelector(({ work }) => work.commentDrafts[instance.id] ?? '');
   const [isFocused, setIsFocused] = useState(false);
   const lengthError = validateNoteLength(text);
   const hasError = lengthError !== undefined;
 
-  // Unsent text is back in the box when the instance is opened again.
-  function saveDraft(draftText: string) {
-    if (draftText !== readDraft()) cache.write(draftKey, draftText);
+  function setText(nextText: string) {
+    store.dispatch(workActions.commentDraftSaved({ instanceId: instance.id, text: nextText }));
   }
-  const saveDraftOnLeave = useEffectEvent(() => saveDraft(text));
-  useEffect(() => () => saveDraftOnLeave(), []);
 
   function sendComment() {
     void outbox.submitComment({ instanceId: instance.id, title: instance.title, text: text.trim() });
     setText('');
-    saveDraft('');
     onQueued();
   }
 

@@ -3,7 +3,6 @@ import { useController, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { COMMENT_KEY } from '../../lib/formInput';
-import { MAX_NOTE_LENGTH } from '../../lib/noteValidation';
 import { LabeledInput } from '..';
 import { useFormSession, type FormInput } from './FormSession';
 
@@ -23,7 +22,6 @@ export const CommentInput = memo(function CommentInput() {
         label="Comment"
         placeholder="Add a comment"
         multiline
-        maxLength={MAX_NOTE_LENGTH}
         value={field.value}
         onChangeText={changeComment}
         error={fieldState.error?.message}

@@ -6,7 +6,7 @@ import type { Path, Task } from '../../api/api.types';
 import { useBulkDecision, type BulkResult } from '../../hooks/useBulkDecision';
 import { useTask } from '../../hooks/useTasks';
 import { formatCount } from '../../lib/formatCount';
-import { MAX_NOTE_LENGTH, validateComment } from '../../lib/noteValidation';
+import { validateComment } from '../../lib/noteValidation';
 import { AppButton } from '../AppButton';
 import { PathButtons } from '../form/PathButtons';
 import { LabeledInput } from '../LabeledInput';
@@ -61,7 +61,6 @@ export function BulkPathChoice({ tasks, firstTask, onDecided }: BulkPathChoicePr
         <LabeledInput
           label="Comment for every task"
           autoFocus
-          maxLength={MAX_NOTE_LENGTH}
           value={comment.text}
           error={comment.error}
           onChangeText={(text) => setComment({ text })}

@@ -85,5 +85,7 @@ export type OutboxItem = PendingSubmission | PendingComment;
 /** What the user has entered and the server does not have yet. */
 export interface WorkState {
   drafts: Record<string, Draft>;
+  /** Unsent text of the comment box, by instance id. */
+  commentDrafts: Record<string, string>;
   outbox: Record<string, OutboxItem>;
 }

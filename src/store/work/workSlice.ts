@@ -38,7 +38,7 @@ interface UploadStateChange {
   uploadState: UploadState;
 }
 
-const initialState: WorkState = { drafts: {}, outbox: {} };
+const initialState: WorkState = { drafts: {}, commentDrafts: {}, outbox: {} };
 
 function removeSubmission(state: WorkState, draftId: string): void {
   const submission = findDraftSubmission(state, draftId);
@@ -85,6 +85,10 @@ export const workSlice = createSlice({
     draftDiscarded(state, { payload: draftId }: PayloadAction<string>) {
       removeSubmission(state, draftId);
       delete state.drafts[draftId];
+    },
+    commentDraftSaved(state, { payload }: PayloadAction<{ instanceId: string; text: string }>) {
+      if (payload.text === '') delete state.commentDrafts[payload.instanceId];
+      else state.commentDrafts[payload.instanceId] = payload.text;
     },
     itemQueued(state, { payload: item }: PayloadAction<OutboxItem>) {
       if (item.kind === 'submission') removeSubmission(state, item.draftId);
